@@ -1,0 +1,18 @@
+import type { ServerContext } from "../context";
+import { deleteExpiredAuthSessions } from "./authSessions";
+import { deleteExpiredNonces } from "./nonces";
+import { retryRevocations } from "./revocations";
+
+export const MAINTENANCE_INTERVAL_MS = 60 * 60 * 1000;
+
+/** Deletes expired secrets and retries revocations. Safe to run on several instances at once. */
+export async function runMaintenance(context: ServerContext): Promise<void> {
+  const { pool, clock, logger } = context;
+  try {
+    await deleteExpiredNonces(pool, clock.now());
+    await deleteExpiredAuthSessions(pool, clock.now());
+    await retryRevocations(context);
+  } catch (error) {
+    logger.error({ err: error }, "Maintenance failed");
+  }
+}

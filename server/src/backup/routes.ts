@@ -1,0 +1,53 @@
+import {
+  deleteBackupEndpoint,
+  deleteBackupSessionEndpoint,
+  getBackupSummaryEndpoint,
+  listBackupSessionsEndpoint,
+  RESTORE_PAGE_SIZE,
+  uploadSessionsEndpoint,
+} from "@hapjang/contracts/api/backup";
+
+import { lockAccount } from "../account/queries";
+import type { ServerContext } from "../context";
+import { runTransaction } from "../database/transaction";
+import { HttpError } from "../http/HttpError";
+import { defineRoute, type Route } from "../http/route";
+import {
+  countBackupRows,
+  deleteBackup,
+  deleteBackupRow,
+  listBackupRows,
+  upsertBackupRows,
+} from "./queries";
+
+export function createBackupRoutes({ pool }: ServerContext): Route[] {
+  return [
+    defineRoute(getBackupSummaryEndpoint, async ({ session }) => ({
+      sessionCount: await countBackupRows(pool, session.uid),
+    })),
+
+    defineRoute(uploadSessionsEndpoint, ({ session, body }) =>
+      runTransaction(pool, async (client) => {
+        const account = await lockAccount(client, session.uid);
+        if (!account.backupOn) {
+          throw new HttpError("backup_off", "Backup is turned off for this account");
+        }
+        await upsertBackupRows(client, session.uid, body.sessions);
+      }),
+    ),
+
+    defineRoute(listBackupSessionsEndpoint, async ({ session, query }) => {
+      const page = { afterId: query.cursor, limit: RESTORE_PAGE_SIZE };
+      const sessions = await listBackupRows(pool, session.uid, page);
+      return { sessions, nextCursor: sessions[RESTORE_PAGE_SIZE - 1]?.id ?? null };
+    }),
+
+    defineRoute(deleteBackupSessionEndpoint, ({ session, params }) =>
+      deleteBackupRow(pool, session.uid, params.id),
+    ),
+
+    defineRoute(deleteBackupEndpoint, ({ session }) =>
+      runTransaction(pool, (client) => deleteBackup(client, session.uid)),
+    ),
+  ];
+}

@@ -1,0 +1,77 @@
+import { EventEmitter } from "node:events";
+import http from "node:http";
+
+import express from "express";
+import helmet from "helmet";
+
+import { createAccountRoutes } from "./account/routes";
+import { createAppleRedirectRouter } from "./auth/appleRedirects";
+import { MAINTENANCE_INTERVAL_MS, runMaintenance } from "./auth/maintenance";
+import { createAuthRoutes } from "./auth/routes";
+import { createBackupRoutes } from "./backup/routes";
+import type { AccountEventMap, ServerContext } from "./context";
+import { createHealthRoutes } from "./health/routes";
+import { createErrorHandler, sendJsonError } from "./http/errorHandler";
+import { HttpError } from "./http/HttpError";
+import { createRateLimiter, DEFAULT_REQUESTS_PER_MINUTE, MAX_BODY_BYTES } from "./http/limits";
+import { createRequestLogger } from "./http/requestLogger";
+import { createApiRouter } from "./http/route";
+import { createUsageRoutes } from "./usage/routes";
+
+interface ServerOptions extends Omit<ServerContext, "accountEvents"> {
+  requestsPerMinute?: number;
+  /** How many reverse proxies append to `X-Forwarded-For` before the server. */
+  trustedProxyCount?: number;
+}
+
+interface ApiServer {
+  /** Not listening yet. */
+  httpServer: http.Server;
+  /** Refuses new connections and waits for requests in progress. The caller ends the pool. */
+  close(): Promise<void>;
+}
+
+export function createServer({
+  requestsPerMinute = DEFAULT_REQUESTS_PER_MINUTE,
+  trustedProxyCount = 0,
+  ...dependencies
+}: ServerOptions): ApiServer {
+  const context = { ...dependencies, accountEvents: new EventEmitter<AccountEventMap>() };
+  const app = express();
+  const httpServer = http.createServer(app);
+
+  app.set("trust proxy", trustedProxyCount);
+  app.set("etag", false);
+  app.use(createRequestLogger(context.logger));
+  app.use(helmet());
+  app.use((_request, response, next) => {
+    response.setHeader("Cache-Control", "no-store");
+    next();
+  });
+  app.use(createRateLimiter(requestsPerMinute));
+  app.use(express.json({ limit: MAX_BODY_BYTES }));
+  app.use(
+    createApiRouter(context, [
+      ...createHealthRoutes(context),
+      ...createAuthRoutes(context),
+      ...createAccountRoutes(context),
+      ...createBackupRoutes(context),
+      ...createUsageRoutes(context),
+    ]),
+  );
+  app.use(createAppleRedirectRouter(context));
+  app.use((request) => {
+    throw new HttpError("not_found", `No route matches ${request.method} ${request.path}`);
+  });
+  app.use(createErrorHandler(context.logger, sendJsonError));
+
+  const maintenanceTimer = setInterval(() => runMaintenance(context), MAINTENANCE_INTERVAL_MS);
+
+  return {
+    httpServer,
+    async close() {
+      clearInterval(maintenanceTimer);
+      await new Promise((resolve) => httpServer.close(resolve));
+    },
+  };
+}
