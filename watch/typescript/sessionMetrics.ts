@@ -39,7 +39,7 @@ export function incrementBowsPerMinute(bowsPerMinute: number[], elapsedMs: numbe
 
 /** Removes one bow from the last minute that has any. */
 export function decrementBowsPerMinute(bowsPerMinute: number[]): number[] {
-  const index = bowsPerMinute.findLastIndex((bowCount) => bowCount > 0);
+  const index = bowsPerMinute.map((bowCount) => bowCount > 0).lastIndexOf(true);
   return index < 0 ? bowsPerMinute : addAtIndex(bowsPerMinute, index, -1);
 }
 
