@@ -14,6 +14,7 @@ import {
 import { upsertBackupRows } from "../../server/src/backup/queries";
 import type { ServerContext } from "../../server/src/context";
 import { runTransaction } from "../../server/src/database/transaction";
+import { seedGroups } from "./groups/seedGroups";
 import type { TestSubject } from "./testLogins";
 
 const RETURNING_SUBJECT: TestSubject = "test-returning";
@@ -49,4 +50,5 @@ async function seedReturningMember({ pool, clock }: SeedContext): Promise<void> 
 /** Adds the sample data that the database lacks. Safe to run on every start. */
 export async function seedDatabase(context: SeedContext): Promise<void> {
   await seedReturningMember(context);
+  await seedGroups(context);
 }

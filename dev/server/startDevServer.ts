@@ -7,6 +7,8 @@ import { createLogger } from "../../server/src/createLogger";
 import { createServer } from "../../server/src/createServer";
 import { createPool } from "../../server/src/database/pool";
 import { migrateDatabase } from "../../server/src/migrateDatabase";
+import { createGroupControlsRouter } from "./groups/createGroupControlsRouter";
+import { startSeedRefresh } from "./groups/seedGroups";
 import { dropDatabase, ensureDatabase } from "./localDatabase";
 import { listenOnLoopback } from "./loopback";
 import { startTestIssuer } from "./testIssuer";
@@ -58,6 +60,9 @@ export async function startDevServer({
     const server = createServer({ pool, identityProviders, clock, logger, requestsPerMinute });
     cleanupSteps.unshift(server.close);
     const apiUrl: string = await listenOnLoopback(server.httpServer, apiPort);
+
+    issuer.app.use("/dev/groups", createGroupControlsRouter({ pool, clock, apiUrl }));
+    cleanupSteps.unshift(startSeedRefresh({ pool, clock, logger }));
 
     return {
       apiUrl,

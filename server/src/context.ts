@@ -12,7 +12,7 @@ export interface Clock {
 /** Emitted after the change is committed, on the instance that handled the request. */
 export interface AccountEventMap {
   signedOut: [{ uid: string; sessionId: string }];
-  accountDeleted: [{ uid: string }];
+  accountDeleted: [{ uid: string; groupIds: string[] }];
 }
 
 /** The dependencies that every resource receives. */

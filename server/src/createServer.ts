@@ -10,6 +10,8 @@ import { MAINTENANCE_INTERVAL_MS, runMaintenance } from "./auth/maintenance";
 import { createAuthRoutes } from "./auth/routes";
 import { createBackupRoutes } from "./backup/routes";
 import type { AccountEventMap, ServerContext } from "./context";
+import { createDeletionPageRouter } from "./deletionPage/router";
+import { mountGroups } from "./groups/mountGroups";
 import { createHealthRoutes } from "./health/routes";
 import { createErrorHandler, sendJsonError } from "./http/errorHandler";
 import { HttpError } from "./http/HttpError";
@@ -39,6 +41,7 @@ export function createServer({
   const context = { ...dependencies, accountEvents: new EventEmitter<AccountEventMap>() };
   const app = express();
   const httpServer = http.createServer(app);
+  const groups = mountGroups(context, httpServer);
 
   app.set("trust proxy", trustedProxyCount);
   app.set("etag", false);
@@ -57,9 +60,11 @@ export function createServer({
       ...createAccountRoutes(context),
       ...createBackupRoutes(context),
       ...createUsageRoutes(context),
+      ...groups.routes,
     ]),
   );
   app.use(createAppleRedirectRouter(context));
+  app.use(createDeletionPageRouter(context));
   app.use((request) => {
     throw new HttpError("not_found", `No route matches ${request.method} ${request.path}`);
   });
@@ -71,7 +76,7 @@ export function createServer({
     httpServer,
     async close() {
       clearInterval(maintenanceTimer);
-      await new Promise((resolve) => httpServer.close(resolve));
+      await groups.close();
     },
   };
 }
