@@ -14,11 +14,11 @@ import type { FakeWatchLink } from "../fakes/FakeWatchLink";
 import { type ClipName, generateClip } from "../motion/clips";
 import type { SnapshotStorage } from "./snapshotStorage";
 
-export const SNAPSHOT_KEY = "hapjang.watch.snapshot";
+const SNAPSHOT_KEY = "hapjang.watch.snapshot";
 const TICK_INTERVAL_MS = 500;
 const SAMPLES_PER_BATCH = 50;
 
-export interface WatchHostOptions {
+interface WatchHostOptions {
   link: FakeWatchLink;
   clock: Pick<Clock, "getNowMs" | "getUtcOffsetMin">;
   generateId: () => string;
@@ -63,6 +63,7 @@ export class WatchHost {
   stop(): void {
     this.unsubscribeAll?.();
     this.unsubscribeAll = null;
+    this.changes.emit();
   }
 
   isRunning(): boolean {
@@ -125,7 +126,7 @@ export class WatchHost {
     return computeTodayTotal(this.state, this.readClock());
   }
 
-  /** Calls `listener` after each event. */
+  /** Calls `listener` after each event and after `stop`. */
   subscribe(listener: () => void): Unsubscribe {
     return this.changes.subscribe(listener);
   }
