@@ -35,7 +35,7 @@ export function WatchCase({ crownSide, onCrownTurn, children }: WatchCaseProps) 
   return (
     <div ref={wheelTarget}>
       <View role="region" aria-label="Watch screen" style={styles.container}>
-        <View style={[styles.crown, { [crownSide]: 0 }]} />
+        <View style={[styles.crown, styles[crownSide]]} />
         <View style={styles.case}>{children}</View>
       </View>
     </div>
@@ -51,6 +51,8 @@ const styles = StyleSheet.create({
     position: "absolute",
     width: 2 * CROWN_PROTRUSION,
   },
+  left: { left: 0 },
+  right: { right: 0 },
   case: {
     alignItems: "center",
     backgroundColor: watchColors.screen,

@@ -27,7 +27,7 @@ export function MotionControls({ host }: { host: WatchHost }) {
         {
           label: "Bow to the target",
           icon: "flag-checkered",
-          onPress: () => void bowToTarget(host),
+          onPress: () => bowToTarget(host),
           isDisabled: getRemainingBowCount(host) === 0,
         },
       ]}
