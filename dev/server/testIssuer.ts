@@ -1,12 +1,8 @@
-import { createHash, createSecretKey, generateKeyPairSync, randomBytes } from "node:crypto";
+import { createSecretKey, generateKeyPairSync } from "node:crypto";
 import http from "node:http";
 
 import { signInProviderSchema } from "@hapjang/contracts/api/account";
-import {
-  APPLE_APP_REDIRECT_URL,
-  APPLE_AUTHORIZE_PATH,
-  type SignInCredential,
-} from "@hapjang/contracts/api/auth";
+import type { SignInCredential } from "@hapjang/contracts/api/auth";
 import { getUnixTime } from "date-fns/getUnixTime";
 import express from "express";
 import { createRemoteJWKSet } from "jose";
@@ -15,7 +11,9 @@ import { z } from "zod";
 
 import type { IdentityProviders } from "../../server/src/auth/identityProviders";
 import type { Clock } from "../../server/src/context";
+import { authorizeWithApple } from "./appleBrowserFlow";
 import { listenOnLoopback } from "./loopback";
+import { createTestLoginPage } from "./testLoginPage";
 
 const WEB_CLIENT_ID = "hapjang-test-web";
 const APP_CLIENT_ID = "hapjang-test-app";
@@ -50,41 +48,6 @@ function createIdentityProviders(issuerUrl: string): Required<IdentityProviders>
     tokenEncryptionKey: createSecretKey(Buffer.alloc(32)),
   };
   return { apple, google };
-}
-
-async function getRedirectTarget(url: string): Promise<string> {
-  const response = await fetch(url, { redirect: "manual" });
-  const responseText = await response.text();
-  const location = response.headers.get("location");
-  if (!location) {
-    throw new Error(`Expected a redirect from ${url}, got ${response.status}: ${responseText}`);
-  }
-  return location;
-}
-
-/** Follows the redirects of an Apple sign-in, as the phone's browser does. */
-async function authorizeWithApple(
-  apiUrl: string,
-  { subject, nonce }: CredentialRequest,
-): Promise<SignInCredential> {
-  const codeVerifier = randomBytes(32).toString("base64url");
-  const query = new URLSearchParams({
-    state: "test-state",
-    nonce,
-    code_challenge: createHash("sha256").update(codeVerifier).digest("base64url"),
-    code_challenge_method: "S256",
-    redirect_uri: APPLE_APP_REDIRECT_URL,
-  });
-  const issuerLocation = await getRedirectTarget(`${apiUrl}${APPLE_AUTHORIZE_PATH}?${query}`);
-  let location = `${issuerLocation}&${new URLSearchParams({ login_hint: subject })}`;
-  while (!location.startsWith(APPLE_APP_REDIRECT_URL)) {
-    location = await getRedirectTarget(location);
-  }
-  return {
-    provider: "apple",
-    code: new URL(location).searchParams.get("code") ?? "",
-    codeVerifier,
-  };
 }
 
 /** Starts a local OpenID Connect issuer that stands in for Apple and Google and signs in anyone. */
@@ -122,7 +85,7 @@ export async function startTestIssuer(options: {
   async function createCredential(request: CredentialRequest): Promise<SignInCredential> {
     const { provider, subject, nonce } = request;
     return provider === "apple"
-      ? authorizeWithApple(getApiUrl(), request)
+      ? { provider, ...(await authorizeWithApple(getApiUrl(), subject, nonce)) }
       : { provider, idToken: await signIdToken({ sub: subject, nonce }) };
   }
 
@@ -130,6 +93,7 @@ export async function startTestIssuer(options: {
   app.post("/credentials", express.json(), async (request, response) => {
     response.json(await createCredential(credentialRequestSchema.parse(request.body)));
   });
+  app.get("/authorize", createTestLoginPage(signIdToken));
   app.use("/api", (request, response) => response.redirect(307, getApiUrl() + request.url));
   app.all(
     ["/authorize", "/token", "/revoke", "/jwks"],

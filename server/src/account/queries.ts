@@ -34,9 +34,9 @@ export function lockAccount(database: Database, uid: string): Promise<Account> {
 export async function findAccountByIdentity(
   database: Database,
   { provider, subject }: Identity,
-): Promise<Pick<Account, "uid" | "nickname"> | undefined> {
-  const { rows } = await database.query<Pick<Account, "uid" | "nickname">>(
-    "SELECT uid, nickname FROM accounts WHERE provider = $1 AND subject = $2",
+): Promise<{ uid: string } | undefined> {
+  const { rows } = await database.query<{ uid: string }>(
+    "SELECT uid FROM accounts WHERE provider = $1 AND subject = $2",
     [provider, subject],
   );
   return rows[0];

@@ -1,10 +1,13 @@
 import { type ErrorResponse, STATUS_BY_ERROR_CODE } from "@hapjang/contracts/api/errors";
 import type { ErrorRequestHandler, Request, Response } from "express";
+import pg from "pg";
 import type { Logger } from "pino";
 
 import { isConnectionError } from "../database/isConnectionError";
 import { HttpError } from "./HttpError";
 import { MAX_BODY_BYTES } from "./limits";
+
+const SQL_STATE_INVALID_PARAMETER_VALUE = "22023";
 
 /** Express and its body parsers add `status` and `type` to the errors that they raise. */
 type ExpressError = Error & { status?: number; type?: string };
@@ -23,6 +26,10 @@ function convertToHttpError(error: ExpressError): HttpError {
     return new HttpError("unsupported_media_type", error.message);
   }
   if (error.status === 400) {
+    return new HttpError("invalid_request", error.message);
+  }
+  // PostgreSQL has its own time zone list, which can lack a name that Node accepts.
+  if (error instanceof pg.DatabaseError && error.code === SQL_STATE_INVALID_PARAMETER_VALUE) {
     return new HttpError("invalid_request", error.message);
   }
   return isConnectionError(error)

@@ -1,6 +1,6 @@
 declare module "badwords-ko" {
   export default class Filter {
-    constructor(options?: { exclude?: string[] });
+    constructor(options?: { list?: string[]; exclude?: string[] });
     isProfane(text: string): boolean;
   }
 }

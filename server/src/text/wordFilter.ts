@@ -4,10 +4,11 @@ import { englishDataset, englishRecommendedTransformers, RegExpMatcher } from "o
 
 import { HttpError } from "../http/HttpError";
 import {
+  ADDED_KOREAN_ENTRIES,
   ALLOWED_ENGLISH_WORDS,
   ALLOWED_KOREAN_WORDS,
   EXCLUDED_KOREAN_ENTRIES,
-} from "./allowedWords";
+} from "./wordListOverrides";
 
 const { blacklistedTerms, whitelistedTerms = [] } = englishDataset.build();
 const englishMatcher = new RegExpMatcher({
@@ -15,7 +16,10 @@ const englishMatcher = new RegExpMatcher({
   blacklistedTerms,
   whitelistedTerms: [...whitelistedTerms, ...ALLOWED_ENGLISH_WORDS],
 });
-const koreanFilter = new KoreanFilter({ exclude: EXCLUDED_KOREAN_ENTRIES });
+const koreanFilter = new KoreanFilter({
+  list: ADDED_KOREAN_ENTRIES,
+  exclude: EXCLUDED_KOREAN_ENTRIES,
+});
 const ALLOWED_KOREAN_PATTERN = new RegExp(ALLOWED_KOREAN_WORDS.join("|"), "g");
 
 /** Two or more single letters with separators between them: "w o r d", "w.o.r.d". */

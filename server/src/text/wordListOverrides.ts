@@ -48,3 +48,6 @@ const ORDINARY_KOREAN_ENTRIES = [
 const WILDCARD_KOREAN_ENTRIES = ["꺼.지", "먹.금", "새.끼", "스.루", "존.나", "후.려"];
 
 export const EXCLUDED_KOREAN_ENTRIES = [...ORDINARY_KOREAN_ENTRIES, ...WILDCARD_KOREAN_ENTRIES];
+
+/** Common insults that the Korean list lacks. */
+export const ADDED_KOREAN_ENTRIES = ["ㅅㅂ", "ㅂㅅ", "닥쳐", "염병", "섹스"];
