@@ -1,0 +1,18 @@
+import type { Observable } from "../observable";
+import type { Clock } from "./Clock";
+import type { KeyValueStorage } from "./KeyValueStorage";
+import type { ReportError } from "./ReportError";
+import type { WatchBridge } from "./WatchBridge";
+
+/** Everything that the app needs from the device. An entry point hands it to `startApp`. */
+export interface DeviceServices {
+  clock: Clock;
+  generateId(): string;
+  /** BCP 47 tags in the user's order of preference. */
+  getPreferredLocales(): string[];
+  isForeground: Observable<boolean>;
+  isOnline: Observable<boolean>;
+  reportError: ReportError;
+  storage: KeyValueStorage;
+  watchBridge: WatchBridge;
+}

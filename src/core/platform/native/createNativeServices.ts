@@ -1,0 +1,24 @@
+import { createAsyncStorage } from "@react-native-async-storage/async-storage";
+import { getLocales } from "react-native-localize";
+import { v4 as generateUuid } from "uuid";
+
+import type { DeviceServices } from "../DeviceServices";
+import type { ReportError } from "../ReportError";
+import { createWatchBridge } from "./createWatchBridge";
+import { observeForeground, observeNetwork } from "./deviceState";
+import { systemClock } from "./systemClock";
+
+const reportError: ReportError = (message, cause) => console.warn(message, cause);
+
+export function createNativeServices(): DeviceServices {
+  return {
+    clock: systemClock,
+    generateId: () => generateUuid(),
+    getPreferredLocales: () => getLocales().map(({ languageTag }) => languageTag),
+    isForeground: observeForeground(),
+    isOnline: observeNetwork(),
+    reportError,
+    storage: createAsyncStorage("hapjang"),
+    watchBridge: createWatchBridge(reportError),
+  };
+}

@@ -1,0 +1,120 @@
+import { Mutex } from "async-mutex";
+import { compact, uniqBy, without } from "es-toolkit/array";
+
+import { type SessionEntry, SYNC_TARGETS, type SyncTarget } from "../../models/records";
+import { createObservable } from "../observable";
+import type { Clock } from "../platform/Clock";
+import type { KeyValueStorage } from "../platform/KeyValueStorage";
+import { memoizeSuccess } from "../storage/memoizeSuccess";
+import { getCurrentDateTime } from "../time/offsetDateTimes";
+import {
+  createEntry,
+  createTombstoneEntry,
+  editBowCount,
+  markPending,
+  mergeRestoredSession,
+} from "./entryChanges";
+import { createEntryTable } from "./entryTable";
+import { readMetrics, removeMetrics, writeMetrics } from "./metricsStorage";
+import type { SessionRepository } from "./SessionRepository";
+
+export function createSessionRepository(storage: KeyValueStorage, clock: Clock): SessionRepository {
+  const table = createEntryTable(storage);
+  const records = createObservable(table.buildRecords());
+  const writeMutex = new Mutex();
+
+  const load = memoizeSuccess(async () => {
+    await table.load();
+    records.setState(table.buildRecords());
+  });
+
+  function runExclusive<Result>(write: () => Promise<Result>): Promise<Result> {
+    return writeMutex.runExclusive(() => load().then(write));
+  }
+
+  async function saveEntries(entries: SessionEntry[]): Promise<number> {
+    const uniqueEntries = uniqBy(entries, (entry) => entry.session.id);
+    if (uniqueEntries.length > 0) {
+      await table.upsert(uniqueEntries);
+      records.setState(table.buildRecords());
+    }
+    return uniqueEntries.length;
+  }
+
+  function requireEntry(sessionId: string): SessionEntry {
+    const entry = table.getEntry(sessionId);
+    if (!entry) {
+      throw new RangeError(`no session has the id ${sessionId}`);
+    }
+    return entry;
+  }
+
+  function clearPendingTarget(target: SyncTarget, sentEntries: SessionEntry[]) {
+    const now = getCurrentDateTime(clock);
+    const syncedEntries = sentEntries
+      .filter(({ session }) => requireEntry(session.id).session === session)
+      .map(({ session }) => requireEntry(session.id))
+      .map((entry) => ({
+        ...entry,
+        pendingTargets: without(entry.pendingTargets, target),
+        syncedAt: target === "backup" ? now : entry.syncedAt,
+      }));
+    return table.upsert(syncedEntries);
+  }
+
+  return {
+    getState: records.getState,
+    subscribe: records.subscribe,
+    load,
+    listEntries: table.listEntries,
+    readMetrics: (sessionId) => readMetrics(storage, sessionId),
+
+    addSession: (session, metrics) =>
+      runExclusive(async () => {
+        if (table.getEntry(session.id)) {
+          return false;
+        }
+        // Metrics go first: once the session is stored, a redelivery is ignored.
+        if (metrics) {
+          await writeMetrics(storage, session.id, metrics);
+        }
+        await saveEntries([createEntry(session, SYNC_TARGETS)]);
+        return true;
+      }),
+
+    importSessions: (sessions) =>
+      runExclusive(() => {
+        const newSessions = sessions.filter((session) => !table.getEntry(session.id));
+        return saveEntries(
+          newSessions.map((session) => createEntry(session, ["backup", "progress"])),
+        );
+      }),
+
+    restoreSessions: (sessions) =>
+      runExclusive(() => {
+        const entries = sessions.map((session) =>
+          mergeRestoredSession(table.getEntry(session.id), session),
+        );
+        return saveEntries(compact(entries));
+      }),
+
+    updateBowCount: (sessionId, count) =>
+      runExclusive(async () => {
+        await saveEntries([editBowCount(requireEntry(sessionId), count)]);
+      }),
+
+    deleteSession: (sessionId) =>
+      runExclusive(async () => {
+        await saveEntries([createTombstoneEntry(requireEntry(sessionId))]);
+        await removeMetrics(storage, sessionId);
+      }),
+
+    markSynced: (target, sentEntries) =>
+      runExclusive(() => clearPendingTarget(target, sentEntries)),
+
+    markAllPending: (target) =>
+      runExclusive(() =>
+        table.upsert(table.listEntries().map((entry) => markPending(entry, [target]))),
+      ),
+  };
+}

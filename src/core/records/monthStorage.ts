@@ -1,0 +1,57 @@
+// A month is stored as JSON Lines, so that a damaged line affects one session only.
+import { type SessionEntry, sessionEntrySchema } from "../../models/records";
+import { parseJson } from "../parseJson";
+import type { KeyValueStorage } from "../platform/KeyValueStorage";
+import { quarantineTexts } from "../storage/quarantine";
+import { getMonth } from "../time/localDates";
+import { getLocalDate } from "../time/offsetDateTimes";
+
+const KEY_PREFIX = "sessions/";
+
+export type EntriesByMonthKey = Map<string, SessionEntry[]>;
+
+export function getMonthKey({ session }: SessionEntry): string {
+  return KEY_PREFIX + getMonth(getLocalDate(session.startedAt));
+}
+
+export function writeMonths(storage: KeyValueStorage, months: EntriesByMonthKey): Promise<void> {
+  const textByKey: Record<string, string> = {};
+  for (const [monthKey, entries] of months) {
+    textByKey[monthKey] = entries.map((entry) => JSON.stringify(entry)).join("\n");
+  }
+  return storage.setMany(textByKey);
+}
+
+function parseMonth(text: string) {
+  const entries: SessionEntry[] = [];
+  const invalidLines: string[] = [];
+  for (const line of text.split("\n").filter(Boolean)) {
+    const entry = parseJson(line, sessionEntrySchema);
+    if (entry) {
+      entries.push(entry);
+    } else {
+      invalidLines.push(line);
+    }
+  }
+  return { entries, invalidLines };
+}
+
+/** Reads every month, and moves each line that fails validation to the quarantine. */
+export async function readMonths(storage: KeyValueStorage): Promise<EntriesByMonthKey> {
+  const monthKeys = (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+  const textByKey = await storage.getMany(monthKeys);
+  const months: EntriesByMonthKey = new Map();
+  for (const monthKey of monthKeys) {
+    const text = textByKey[monthKey];
+    if (typeof text !== "string") {
+      throw new Error(`storage lists the key ${monthKey} but returned no value for it`);
+    }
+    const { entries, invalidLines } = parseMonth(text);
+    if (invalidLines.length > 0) {
+      await quarantineTexts(storage, monthKey, invalidLines);
+      await writeMonths(storage, new Map([[monthKey, entries]]));
+    }
+    months.set(monthKey, entries);
+  }
+  return months;
+}
