@@ -1,0 +1,22 @@
+import type { i18n as I18n } from "i18next";
+import { atom } from "jotai/vanilla";
+
+import { createFormatters } from "../core/i18n/createFormatters";
+import { selectLocale } from "../core/i18n/selectLocale";
+import type { StoredValue } from "../core/storage/storedValue";
+import type { Settings } from "../models/settings";
+import { deviceServicesAtom } from "./deviceAtoms";
+import { createInjectedAtom, createServiceAtoms } from "./serviceAtoms";
+
+export const { serviceAtom: settingsStoreAtom, stateAtom: settingsAtom } =
+  createServiceAtoms<StoredValue<Settings>>("settingsStore");
+
+export const i18nAtom = createInjectedAtom<I18n>("i18n");
+
+const languagePreferenceAtom = atom((get) => get(settingsAtom).language);
+
+export const localeAtom = atom((get) =>
+  selectLocale(get(languagePreferenceAtom), get(deviceServicesAtom).getPreferredLocales()),
+);
+
+export const formattersAtom = atom((get) => createFormatters(get(localeAtom).languageTag));

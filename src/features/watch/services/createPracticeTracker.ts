@@ -1,0 +1,32 @@
+import type { WatchMessage } from "@hapjang/contracts/watchMessages";
+import { millisecondsInHour } from "date-fns/constants";
+
+import type { Clock } from "../../../core/platform/Clock";
+
+/** Longer than 3,000 bows take. It applies only when the watch's end message is lost. */
+const BOWING_TIMEOUT_MS = 12 * millisecondsInHour;
+
+/** Infers from the watch's messages whether the user is bowing or meditating right now. */
+export function createPracticeTracker(clock: Clock) {
+  let bowingDeadlineMs = 0;
+  let meditationDeadlineMs = 0;
+
+  function handleMessage(message: WatchMessage) {
+    switch (message.type) {
+      case "bowingStatusChanged":
+        bowingDeadlineMs = message.isBowing ? clock.getNowMs() + BOWING_TIMEOUT_MS : 0;
+        break;
+      case "meditationStarted":
+        meditationDeadlineMs = clock.getNowMs() + message.remainingSec * 1000;
+        break;
+      case "meditationEndedEarly":
+        meditationDeadlineMs = 0;
+        break;
+    }
+  }
+
+  return {
+    handleMessage,
+    isPracticing: () => clock.getNowMs() < Math.max(bowingDeadlineMs, meditationDeadlineMs),
+  };
+}
