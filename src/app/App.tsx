@@ -1,0 +1,39 @@
+import { Provider as JotaiProvider } from "jotai";
+import { I18nextProvider } from "react-i18next";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+
+import { i18nAtom } from "../atoms/preferenceAtoms";
+import type { AppStore } from "../atoms/serviceAtoms";
+import {
+  type PlatformComponents,
+  PlatformComponentsContext,
+} from "../components/PlatformComponents";
+import { StackNavigator } from "../navigation/StackNavigator";
+import { DatabaseGate } from "./DatabaseGate";
+import { ThemeProviders } from "./ThemeProviders";
+
+interface AppProps {
+  store: AppStore;
+  components: PlatformComponents;
+}
+
+export function App({ store, components }: AppProps) {
+  return (
+    <JotaiProvider store={store}>
+      <I18nextProvider i18n={store.get(i18nAtom)}>
+        <PlatformComponentsContext value={components}>
+          <GestureHandlerRootView>
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+              <ThemeProviders>
+                <DatabaseGate>
+                  <StackNavigator />
+                </DatabaseGate>
+              </ThemeProviders>
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </PlatformComponentsContext>
+      </I18nextProvider>
+    </JotaiProvider>
+  );
+}

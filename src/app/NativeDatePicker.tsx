@@ -1,0 +1,77 @@
+import DateTimePicker from "@react-native-community/datetimepicker";
+import { lightFormat } from "date-fns/lightFormat";
+import { parseISO } from "date-fns/parseISO";
+import { useAtomValue } from "jotai";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Platform, StyleSheet } from "react-native";
+
+import { localeAtom } from "../atoms/preferenceAtoms";
+import { AppButton } from "../components/AppButton";
+import { AppDialog } from "../components/AppDialog";
+import type { DatePickerProps } from "../components/PlatformComponents";
+import { useAppTheme } from "../theme/themes";
+
+/** Android's picker is a dialog of its own. The iOS picker is a view, so it is put in ours. */
+export function NativeDatePicker({
+  title,
+  mode,
+  value,
+  minDate,
+  maxDate,
+  onConfirm,
+  onDismiss,
+}: DatePickerProps) {
+  const { t } = useTranslation();
+  const theme = useAppTheme();
+  const { languageTag } = useAtomValue(localeAtom);
+  const [selection, setSelection] = useState(() =>
+    parseISO(mode === "date" ? value : `2000-01-01T${value}`),
+  );
+
+  const pickerProps = {
+    mode,
+    value: selection,
+    minimumDate: minDate ? parseISO(minDate) : undefined,
+    maximumDate: maxDate ? parseISO(maxDate) : undefined,
+  };
+
+  function confirmDate(date: Date) {
+    onConfirm(lightFormat(date, mode === "date" ? "yyyy-MM-dd" : "HH:mm"));
+  }
+
+  if (Platform.OS === "android") {
+    return (
+      <DateTimePicker
+        {...pickerProps}
+        onValueChange={(_event, date) => confirmDate(date)}
+        onDismiss={onDismiss}
+      />
+    );
+  }
+  return (
+    <AppDialog
+      title={title}
+      onDismiss={onDismiss}
+      actions={
+        <>
+          <AppButton onPress={onDismiss}>{t("common.cancel")}</AppButton>
+          <AppButton onPress={() => confirmDate(selection)}>{t("common.ok")}</AppButton>
+        </>
+      }
+    >
+      <DateTimePicker
+        {...pickerProps}
+        display="spinner"
+        locale={languageTag}
+        themeVariant={theme.dark ? "dark" : "light"}
+        onValueChange={(_event, date) => setSelection(date)}
+        style={styles.picker}
+      />
+    </AppDialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { alignSelf: "center" },
+});

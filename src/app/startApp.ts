@@ -1,0 +1,39 @@
+import { createStore } from "jotai/vanilla";
+
+import type { AppStore } from "../atoms/serviceAtoms";
+import { combineSubscriptions } from "../core/emitter";
+import type { DeviceServices } from "../core/platform/DeviceServices";
+import { watchSyncAtom } from "../features/watch/atoms";
+import { startWatchSync } from "../features/watch/services/startWatchSync";
+import { DEFAULT_MIX_ID } from "../models/soundMix";
+import { startCoreServices } from "./startCoreServices";
+
+export interface RunningApp {
+  store: AppStore;
+  /** Resolves when the first attempt to load the local database has ended. */
+  loaded: Promise<void>;
+  stop(): void;
+}
+
+/** Builds the Jotai store and starts every service. No screen needs to be mounted. */
+export function startApp(deviceServices: DeviceServices): RunningApp {
+  const store = createStore();
+  const { stop: stopCoreServices, ...coreServices } = startCoreServices(store, deviceServices);
+  // Each feature declares in its options type which of these it uses.
+  const services = { ...deviceServices, ...coreServices, store };
+
+  const meditationPlayer = {
+    handleCommand() {},
+    getSelectedMixId: async () => DEFAULT_MIX_ID,
+    onPlaybackStatus: () => () => {},
+  };
+  const watchSync = startWatchSync({ ...services, meditationPlayer });
+  store.set(watchSyncAtom, watchSync);
+
+  return {
+    store,
+    // Last, because the features above add their stored values to the database.
+    loaded: services.database.load(),
+    stop: combineSubscriptions(stopCoreServices, watchSync.stop),
+  };
+}

@@ -1,0 +1,59 @@
+import {
+  databaseAtom,
+  dateTrackerAtom,
+  deviceServicesAtom,
+  networkMonitorAtom,
+  watchMonitorAtom,
+} from "../atoms/deviceAtoms";
+import { i18nAtom, localeAtom, settingsStoreAtom } from "../atoms/preferenceAtoms";
+import { sessionRepositoryAtom } from "../atoms/recordAtoms";
+import type { AppStore } from "../atoms/serviceAtoms";
+import { calibrationStoreAtom, cueRuleStoreAtom } from "../atoms/watchSettingsAtoms";
+import { combineSubscriptions } from "../core/emitter";
+import { createI18n } from "../core/i18n/createI18n";
+import type { DeviceServices } from "../core/platform/DeviceServices";
+import { createSessionRepository } from "../core/records/createSessionRepository";
+import { createLocalDatabase } from "../core/storage/localDatabase";
+import { startDateTracker } from "../core/time/startDateTracker";
+import { settingsDefinition } from "../models/settings";
+import { calibrationsDefinition, cueRulesDefinition } from "../models/watchSettings";
+
+/** Creates the services that several features share, and injects them into `store`. */
+export function startCoreServices(store: AppStore, deviceServices: DeviceServices) {
+  const { clock } = deviceServices;
+  const database = createLocalDatabase(deviceServices.storage, deviceServices.reportError);
+  const sessionRepository = database.createStore((storage) =>
+    createSessionRepository(storage, clock),
+  );
+  const settingsStore = database.createValue(settingsDefinition);
+  const cueRuleStore = database.createValue(cueRulesDefinition);
+  const calibrationStore = database.createValue(calibrationsDefinition);
+  const dateTracker = startDateTracker(clock, deviceServices.isForeground);
+
+  store.set(deviceServicesAtom, deviceServices);
+  store.set(networkMonitorAtom, deviceServices.isOnline);
+  store.set(watchMonitorAtom, deviceServices.watchBridge.status);
+  store.set(databaseAtom, database);
+  store.set(sessionRepositoryAtom, sessionRepository);
+  store.set(settingsStoreAtom, settingsStore);
+  store.set(cueRuleStoreAtom, cueRuleStore);
+  store.set(calibrationStoreAtom, calibrationStore);
+  store.set(dateTrackerAtom, dateTracker);
+
+  const i18n = createI18n(store.get(localeAtom).language);
+  store.set(i18nAtom, i18n);
+
+  return {
+    database,
+    sessionRepository,
+    settingsStore,
+    cueRuleStore,
+    calibrationStore,
+    dateTracker,
+    i18n,
+    stop: combineSubscriptions(
+      dateTracker.stop,
+      store.sub(localeAtom, () => i18n.changeLanguage(store.get(localeAtom).language)),
+    ),
+  };
+}

@@ -1,0 +1,25 @@
+import { Switch } from "react-native-paper";
+
+import { ListRow, type ListRowProps } from "./ListRow";
+
+interface SwitchRowProps extends Omit<ListRowProps, "trailing"> {
+  value: boolean;
+  disabled?: boolean;
+  onValueChange(value: boolean): void;
+}
+
+export function SwitchRow({ value, disabled, onValueChange, ...rowProps }: SwitchRowProps) {
+  return (
+    <ListRow
+      {...rowProps}
+      trailing={
+        <Switch
+          aria-label={rowProps.title}
+          value={value}
+          disabled={disabled}
+          onValueChange={onValueChange}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,14 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+
+import type { StackRoutes } from "../models/routes";
+import { TabNavigator } from "./TabNavigator";
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+export function StackNavigator() {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+    </Stack.Navigator>
+  );
+}

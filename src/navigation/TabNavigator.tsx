@@ -1,0 +1,33 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useTranslation } from "react-i18next";
+
+import { AppIcon, type IconName } from "../components/AppIcon";
+import type { TabRoutes } from "../models/routes";
+import { MaterialTabBar } from "./MaterialTabBar";
+import { TodayScreen } from "./TodayScreen";
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
+  Today: "weather-sunset",
+  History: "calendar-month-outline",
+  Sounds: "waveform",
+  Badges: "decagram-outline",
+  Groups: "account-group-outline",
+};
+
+export function TabNavigator() {
+  const { t } = useTranslation();
+  return (
+    <Tab.Navigator
+      tabBar={(tabBarProps) => <MaterialTabBar {...tabBarProps} />}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        title: t(`common.tabs.${route.name}`),
+        tabBarIcon: ({ color }) => <AppIcon name={TAB_ICONS[route.name]} color={color} />,
+      })}
+    >
+      <Tab.Screen name="Today" component={TodayScreen} />
+    </Tab.Navigator>
+  );
+}

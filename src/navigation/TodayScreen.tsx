@@ -1,0 +1,17 @@
+import { useTranslation } from "react-i18next";
+
+import { Screen } from "../components/Screen";
+import { BowSummaryCard } from "../features/today/components/BowSummaryCard";
+import { QuarantineBanner } from "../features/today/components/QuarantineBanner";
+import { WatchBanner } from "../features/watch/components/WatchBanner";
+
+export function TodayScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t("common.tabs.Today")}>
+      <QuarantineBanner />
+      <WatchBanner />
+      <BowSummaryCard />
+    </Screen>
+  );
+}
