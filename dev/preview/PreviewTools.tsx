@@ -1,0 +1,12 @@
+import type { FakeServices } from "../fakes/createFakeServices";
+import { DevWatch } from "../watch/DevWatch";
+import { PhoneControls } from "./PhoneControls";
+
+export function PreviewTools({ services }: { services: FakeServices }) {
+  return (
+    <>
+      <DevWatch link={services.watchBridge} clock={services.clock} />
+      <PhoneControls services={services} />
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+// `npm run dev`: starts the API on a migrated and seeded database, and serves the preview.
+import path from "node:path";
+
+import { createServer } from "vite";
+
+import { DatabaseUnavailableError } from "./server/localDatabase";
+import { seedDatabase } from "./server/seedDatabase";
+import { startDevServer } from "./server/startDevServer";
+
+try {
+  const apiServer = await startDevServer({ databaseName: "hapjang_dev" });
+  await seedDatabase(apiServer);
+  process.env.VITE_API_URL = apiServer.apiUrl;
+  process.env.VITE_ISSUER_URL = apiServer.issuerUrl;
+} catch (error) {
+  // Only groups and backup need the database, so the app is still served.
+  if (!(error instanceof DatabaseUnavailableError)) {
+    throw error;
+  }
+  console.warn(error.message);
+}
+
+const previewServer = await createServer({
+  configFile: path.join(import.meta.dirname, "vite.config.mts"),
+});
+await previewServer.listen();
+previewServer.printUrls();

@@ -1,0 +1,100 @@
+import { fork } from "node:child_process";
+import { once } from "node:events";
+
+import type { BrowserContextOptions, Locator, Page } from "playwright-core";
+
+import type { PreviewOptions } from "../../dev/preview/previewOptions";
+import { launchChromium } from "./launchChromium";
+
+interface PreviewUrls {
+  previewUrl: string;
+  apiUrl: string;
+  issuerUrl: string;
+  databaseUrl: string;
+}
+
+interface StartOptions {
+  /** Where the clocks of the server and of every phone start. */
+  now?: string;
+  mode?: "development" | "production";
+}
+
+export type DeviceOptions = Partial<Omit<PreviewOptions, "now">> & BrowserContextOptions;
+
+/** One phone and watch, with storage of their own. */
+export interface PreviewDevice {
+  page: Page;
+  phone: Locator;
+  /** The dev watch and the dev controls. */
+  tools: Locator;
+  /** The console errors and warnings and the uncaught exceptions so far. */
+  consoleProblems: string[];
+}
+
+function collectConsoleProblems(page: Page): string[] {
+  const problems: string[] = [];
+  page.on("pageerror", (error) => problems.push(error.stack ?? error.message));
+  page.on("console", (message) => {
+    if (["error", "warning"].includes(message.type())) {
+      problems.push(message.text());
+    }
+  });
+  return problems;
+}
+
+/** Starts the API on a throwaway database, a build of the preview, and Chromium. */
+export async function startPreview({
+  now = "2027-03-10T09:00:00+09:00",
+  mode = "development",
+}: StartOptions = {}) {
+  const clockOffsetMs = Date.parse(now) - Date.now();
+  const serverProcess = fork("scripts/browser/servePreview.mts", [mode, String(clockOffsetMs)], {
+    execArgv: ["--import", "tsx"],
+  });
+  const serverExited = once(serverProcess, "exit");
+  const urls = await new Promise<PreviewUrls>((resolve, reject) => {
+    serverProcess.once("message", resolve);
+    serverProcess.once("exit", (code) =>
+      reject(new Error(`servePreview exited with code ${code}`)),
+    );
+  });
+  const browser = await launchChromium().catch((error: unknown) => {
+    serverProcess.disconnect();
+    throw error;
+  });
+
+  async function openDevice({
+    sample = "weeks",
+    storageFault,
+    ...contextOptions
+  }: DeviceOptions = {}): Promise<PreviewDevice> {
+    const page = await browser.newPage({
+      locale: "en-US",
+      timezoneId: "Asia/Seoul",
+      viewport: { width: 1280, height: 900 },
+      ...contextOptions,
+    });
+    const consoleProblems = collectConsoleProblems(page);
+    const query = new URLSearchParams({
+      sample,
+      now: new Date(Date.now() + clockOffsetMs).toISOString(),
+      ...(storageFault && { storageFault }),
+    });
+    await page.goto(`${urls.previewUrl}?${query}`);
+    const phone = page.getByTestId("phone");
+    await phone.waitFor().catch((cause: unknown) => {
+      throw new Error(`The preview did not render:\n${consoleProblems.join("\n")}`, { cause });
+    });
+    return { page, phone, tools: page.getByTestId("tools"), consoleProblems };
+  }
+
+  async function stop() {
+    await browser.close();
+    serverProcess.disconnect();
+    await serverExited;
+  }
+
+  return { ...urls, browser, openDevice, stop };
+}
+
+export type Preview = Awaited<ReturnType<typeof startPreview>>;

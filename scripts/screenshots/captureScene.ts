@@ -1,0 +1,80 @@
+import { setTimeout as sleep } from "node:timers/promises";
+
+import { createI18n } from "../../src/core/i18n/createI18n";
+import type { Preview } from "../browser/startPreview";
+import { findAccessibilityProblems } from "./findAccessibilityProblems";
+import type { Scene } from "./Scene";
+
+const ANIMATION_DURATION_MS = 1200;
+const LOCALE_BY_LANGUAGE = { en: "en-US", ko: "ko-KR" };
+const EXPECTED_LOG_PATTERNS = [
+  // Chromium logs each failed request itself, and the offline and refusal scenes cause those.
+  /^(Failed to load resource|WebSocket connection to)/,
+  // react-native-web warns about props that Paper passes and that a phone supports.
+  /^(Animated: `useNativeDriver` is not supported|props.pointerEvents is deprecated)/,
+];
+
+/** Every pair of theme, language and width occurs once. */
+const VARIANTS = [
+  { colorScheme: "light", language: "en", width: 430, height: 860 },
+  { colorScheme: "dark", language: "ko", width: 430, height: 860 },
+  { colorScheme: "dark", language: "en", width: 320, height: 568 },
+  { colorScheme: "light", language: "ko", width: 320, height: 568 },
+] as const;
+
+async function captureVariant(preview: Preview, scene: Scene, variant: (typeof VARIANTS)[number]) {
+  const { colorScheme, language, width, height } = variant;
+  const device = await preview.openDevice({
+    sample: scene.sample,
+    storageFault: scene.storageFault,
+    colorScheme,
+    locale: LOCALE_BY_LANGUAGE[language],
+    ...(!scene.getTarget && { viewport: { width, height: scene.height ?? height } }),
+  });
+  try {
+    const context = { ...device, preview, language, t: createI18n(language).t };
+    await scene.prepare?.(context);
+    await device.page.mouse.move(0, 0);
+    await sleep(ANIMATION_DURATION_MS);
+    const image = await (scene.getTarget?.(context) ?? device.phone).screenshot();
+    const accessibilityProblems = scene.getTarget
+      ? []
+      : await findAccessibilityProblems(device.page);
+    const consoleProblems = device.consoleProblems.filter(
+      (text) => !EXPECTED_LOG_PATTERNS.some((pattern) => pattern.test(text)),
+    );
+    return { image, problems: [...accessibilityProblems, ...consoleProblems] };
+  } finally {
+    await device.page.close();
+  }
+}
+
+async function writeContactSheet(preview: Preview, images: Buffer[], outputPath: string) {
+  const page = await preview.browser.newPage({ viewport: { width: 1600, height: 900 } });
+  const imageTags = images.map(
+    (image) => `<img src="data:image/png;base64,${image.toString("base64")}">`,
+  );
+  await page.setContent(
+    `<main style="display: inline-flex; align-items: start; gap: 12px; padding: 12px; background: #888">${imageTags.join("")}</main>`,
+  );
+  await page.locator("main").screenshot({ path: outputPath });
+  await page.close();
+}
+
+/** Writes the variants of `scene` side by side to `outputPath`, and returns the problems found. */
+export async function captureScene(
+  preview: Preview,
+  scene: Scene,
+  outputPath: string,
+): Promise<string[]> {
+  const captures = [];
+  for (const variant of scene.getTarget ? VARIANTS.slice(0, 2) : VARIANTS) {
+    captures.push(await captureVariant(preview, scene, variant));
+  }
+  await writeContactSheet(
+    preview,
+    captures.map(({ image }) => image),
+    outputPath,
+  );
+  return [...new Set(captures.flatMap(({ problems }) => problems))];
+}
