@@ -67,6 +67,12 @@ module.exports = [
     },
   },
   {
+    files: ["src/**", "contracts/**"],
+    rules: {
+      "no-restricted-properties": ["error", { property: "toSorted", message: "Hermes lacks it." }],
+    },
+  },
+  {
     files: ["src/core/**", "src/models/**", "src/features/*/services/**"],
     ignores: ["src/core/platform/native/**"],
     rules: { "no-restricted-imports": ["error", "react", "react-native"] },

@@ -1,18 +1,23 @@
 import { createObservable } from "../../src/core/observable";
 import type { DeviceServices } from "../../src/core/platform/DeviceServices";
 import { FakeClock } from "./FakeClock";
+import { FakeSignIn } from "./FakeSignIn";
 import { FakeStorage } from "./FakeStorage";
+import { FakeTokenStorage } from "./FakeTokenStorage";
 import { FakeWatchLink } from "./FakeWatchLink";
 
 function createDefaultServices() {
   return {
+    apiBaseUrl: "",
     clock: new FakeClock(),
     generateId: (): string => crypto.randomUUID(),
     getPreferredLocales: () => ["en-US"],
     isForeground: createObservable<boolean>(true),
     isOnline: createObservable<boolean>(true),
     reportError: (message: string, cause: unknown) => console.info(message, cause),
+    signIn: new FakeSignIn(),
     storage: new FakeStorage(),
+    tokenStorage: new FakeTokenStorage(),
     watchBridge: new FakeWatchLink(),
   } satisfies DeviceServices;
 }

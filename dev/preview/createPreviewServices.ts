@@ -1,14 +1,20 @@
 import { createFakeServices, type FakeServices } from "../fakes/createFakeServices";
 import { FakeClock } from "../fakes/FakeClock";
+import { FakeSignIn } from "../fakes/FakeSignIn";
 import { FakeStorage } from "../fakes/FakeStorage";
+import { FakeTokenStorage } from "../fakes/FakeTokenStorage";
 import { createBrowserMap } from "./browserStorage";
+import { chooseTestLogin } from "./chooseTestLogin";
 import type { PreviewOptions } from "./previewOptions";
 
 export function createPreviewServices({ now }: PreviewOptions): FakeServices {
   const services = createFakeServices({
+    apiBaseUrl: import.meta.env.VITE_API_URL ?? "",
     clock: new FakeClock({ now, timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone }),
     getPreferredLocales: () => [...navigator.languages],
+    signIn: new FakeSignIn(import.meta.env.VITE_ISSUER_URL, chooseTestLogin),
     storage: new FakeStorage(createBrowserMap("hapjang.phone.")),
+    tokenStorage: new FakeTokenStorage(createBrowserMap("hapjang.keychain.")),
   });
   document.addEventListener("visibilitychange", () =>
     services.isForeground.setState(!document.hidden),

@@ -1,9 +1,11 @@
+import { QueryClientProvider } from "@tanstack/react-query";
 import { Provider as JotaiProvider } from "jotai";
 import { I18nextProvider } from "react-i18next";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
 import { i18nAtom } from "../atoms/preferenceAtoms";
+import { queryClientAtom } from "../atoms/queryClientAtom";
 import type { AppStore } from "../atoms/serviceAtoms";
 import {
   type PlatformComponents,
@@ -22,17 +24,19 @@ export function App({ store, components }: AppProps) {
   return (
     <JotaiProvider store={store}>
       <I18nextProvider i18n={store.get(i18nAtom)}>
-        <PlatformComponentsContext value={components}>
-          <GestureHandlerRootView>
-            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-              <ThemeProviders>
-                <DatabaseGate>
-                  <StackNavigator />
-                </DatabaseGate>
-              </ThemeProviders>
-            </SafeAreaProvider>
-          </GestureHandlerRootView>
-        </PlatformComponentsContext>
+        <QueryClientProvider client={store.get(queryClientAtom)}>
+          <PlatformComponentsContext value={components}>
+            <GestureHandlerRootView>
+              <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                <ThemeProviders>
+                  <DatabaseGate>
+                    <StackNavigator />
+                  </DatabaseGate>
+                </ThemeProviders>
+              </SafeAreaProvider>
+            </GestureHandlerRootView>
+          </PlatformComponentsContext>
+        </QueryClientProvider>
       </I18nextProvider>
     </JotaiProvider>
   );

@@ -3,6 +3,8 @@ import { createStore } from "jotai/vanilla";
 import type { AppStore } from "../atoms/serviceAtoms";
 import { combineSubscriptions } from "../core/emitter";
 import type { DeviceServices } from "../core/platform/DeviceServices";
+import { accountActionsAtom, backupServiceAtom } from "../features/account/atoms";
+import { startAccountServices } from "../features/account/services/startAccountServices";
 import { watchSyncAtom } from "../features/watch/atoms";
 import { startWatchSync } from "../features/watch/services/startWatchSync";
 import { DEFAULT_MIX_ID } from "../models/soundMix";
@@ -30,10 +32,14 @@ export function startApp(deviceServices: DeviceServices): RunningApp {
   const watchSync = startWatchSync({ ...services, meditationPlayer });
   store.set(watchSyncAtom, watchSync);
 
+  const account = startAccountServices(services);
+  store.set(backupServiceAtom, account.backup);
+  store.set(accountActionsAtom, account.actions);
+
   return {
     store,
     // Last, because the features above add their stored values to the database.
     loaded: services.database.load(),
-    stop: combineSubscriptions(stopCoreServices, watchSync.stop),
+    stop: combineSubscriptions(stopCoreServices, watchSync.stop, account.stop),
   };
 }

@@ -1,3 +1,6 @@
+import { focusManager, onlineManager } from "@tanstack/react-query";
+
+import { accountSessionAtom } from "../atoms/accountAtoms";
 import {
   databaseAtom,
   dateTrackerAtom,
@@ -6,9 +9,11 @@ import {
   watchMonitorAtom,
 } from "../atoms/deviceAtoms";
 import { i18nAtom, localeAtom, settingsStoreAtom } from "../atoms/preferenceAtoms";
+import { queryClientAtom } from "../atoms/queryClientAtom";
 import { sessionRepositoryAtom } from "../atoms/recordAtoms";
 import type { AppStore } from "../atoms/serviceAtoms";
 import { calibrationStoreAtom, cueRuleStoreAtom } from "../atoms/watchSettingsAtoms";
+import { createAccountSession } from "../core/api/accountSession";
 import { combineSubscriptions } from "../core/emitter";
 import { createI18n } from "../core/i18n/createI18n";
 import type { DeviceServices } from "../core/platform/DeviceServices";
@@ -17,6 +22,7 @@ import { createLocalDatabase } from "../core/storage/localDatabase";
 import { startDateTracker } from "../core/time/startDateTracker";
 import { settingsDefinition } from "../models/settings";
 import { calibrationsDefinition, cueRulesDefinition } from "../models/watchSettings";
+import { createQueryClient } from "./createQueryClient";
 
 /** Creates the services that several features share, and injects them into `store`. */
 export function startCoreServices(store: AppStore, deviceServices: DeviceServices) {
@@ -28,6 +34,8 @@ export function startCoreServices(store: AppStore, deviceServices: DeviceService
   const settingsStore = database.createValue(settingsDefinition);
   const cueRuleStore = database.createValue(cueRulesDefinition);
   const calibrationStore = database.createValue(calibrationsDefinition);
+  const accountSession = createAccountSession(database, deviceServices);
+  const queryClient = createQueryClient();
   const dateTracker = startDateTracker(clock, deviceServices.isForeground);
 
   store.set(deviceServicesAtom, deviceServices);
@@ -38,6 +46,8 @@ export function startCoreServices(store: AppStore, deviceServices: DeviceService
   store.set(settingsStoreAtom, settingsStore);
   store.set(cueRuleStoreAtom, cueRuleStore);
   store.set(calibrationStoreAtom, calibrationStore);
+  store.set(accountSessionAtom, accountSession);
+  store.set(queryClientAtom, queryClient);
   store.set(dateTrackerAtom, dateTracker);
 
   const i18n = createI18n(store.get(localeAtom).language);
@@ -49,10 +59,17 @@ export function startCoreServices(store: AppStore, deviceServices: DeviceService
     settingsStore,
     cueRuleStore,
     calibrationStore,
+    accountSession,
+    queryClient,
     dateTracker,
     i18n,
     stop: combineSubscriptions(
       dateTracker.stop,
+      () => queryClient.clear(),
+      deviceServices.isForeground.subscribe((isForeground) =>
+        focusManager.setFocused(isForeground),
+      ),
+      deviceServices.isOnline.subscribe((isOnline) => onlineManager.setOnline(isOnline)),
       store.sub(localeAtom, () => i18n.changeLanguage(store.get(localeAtom).language)),
     ),
   };

@@ -34,7 +34,9 @@ export function ConfirmDialog({
       onDismiss={onDismiss}
       actions={
         <>
-          <AppButton onPress={onDismiss}>{cancelLabel ?? t("common.cancel")}</AppButton>
+          <AppButton disabled={isBusy} onPress={onDismiss}>
+            {cancelLabel ?? t("common.cancel")}
+          </AppButton>
           <AppButton
             textColor={isDestructive ? colors.error : colors.primary}
             loading={isBusy}

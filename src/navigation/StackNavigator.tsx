@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
+import { AccountScreen } from "../features/account/screens/AccountScreen";
 import type { StackRoutes } from "../models/routes";
 import { TabNavigator } from "./TabNavigator";
 
@@ -9,6 +10,7 @@ export function StackNavigator() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Account" component={AccountScreen} />
     </Stack.Navigator>
   );
 }

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
 
 import { AppIcon, type IconName } from "../components/AppIcon";
+import { useSessionExpiryRedirect } from "../features/account/hooks/useSessionExpiryRedirect";
 import type { TabRoutes } from "../models/routes";
 import { MaterialTabBar } from "./MaterialTabBar";
 import { TodayScreen } from "./TodayScreen";
@@ -18,6 +19,8 @@ const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
 
 export function TabNavigator() {
   const { t } = useTranslation();
+  useSessionExpiryRedirect();
+
   return (
     <Tab.Navigator
       tabBar={(tabBarProps) => <MaterialTabBar {...tabBarProps} />}

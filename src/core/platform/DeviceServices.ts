@@ -2,10 +2,14 @@ import type { Observable } from "../observable";
 import type { Clock } from "./Clock";
 import type { KeyValueStorage } from "./KeyValueStorage";
 import type { ReportError } from "./ReportError";
+import type { SignIn } from "./SignIn";
+import type { TokenStorage } from "./TokenStorage";
 import type { WatchBridge } from "./WatchBridge";
 
 /** Everything that the app needs from the device. An entry point hands it to `startApp`. */
 export interface DeviceServices {
+  /** No trailing slash. */
+  apiBaseUrl: string;
   clock: Clock;
   generateId(): string;
   /** BCP 47 tags in the user's order of preference. */
@@ -13,6 +17,8 @@ export interface DeviceServices {
   isForeground: Observable<boolean>;
   isOnline: Observable<boolean>;
   reportError: ReportError;
+  signIn: SignIn;
   storage: KeyValueStorage;
+  tokenStorage: TokenStorage;
   watchBridge: WatchBridge;
 }

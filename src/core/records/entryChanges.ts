@@ -68,7 +68,8 @@ export function mergeRestoredSession(
   if (session.kind !== "bow" || restoredSession.kind !== "bow") {
     return null;
   }
-  if (session.count === restoredSession.count || pendingTargets.includes("backup")) {
+  const hasUnsyncedEdit = session.source === "edited" && pendingTargets.includes("backup");
+  if (session.count === restoredSession.count || hasUnsyncedEdit) {
     return null;
   }
   return { ...localEntry, session: { ...session, count: restoredSession.count } };

@@ -4,21 +4,27 @@ import { v4 as generateUuid } from "uuid";
 
 import type { DeviceServices } from "../DeviceServices";
 import type { ReportError } from "../ReportError";
+import { appAuthSignIn } from "./appAuthSignIn";
+import { getApiBaseUrl } from "./buildSettings";
 import { createWatchBridge } from "./createWatchBridge";
 import { observeForeground, observeNetwork } from "./deviceState";
+import { keychainTokenStorage } from "./keychainTokenStorage";
 import { systemClock } from "./systemClock";
 
 const reportError: ReportError = (message, cause) => console.warn(message, cause);
 
 export function createNativeServices(): DeviceServices {
   return {
+    apiBaseUrl: getApiBaseUrl(),
     clock: systemClock,
     generateId: () => generateUuid(),
     getPreferredLocales: () => getLocales().map(({ languageTag }) => languageTag),
     isForeground: observeForeground(),
     isOnline: observeNetwork(),
     reportError,
+    signIn: appAuthSignIn,
     storage: createAsyncStorage("hapjang"),
+    tokenStorage: keychainTokenStorage,
     watchBridge: createWatchBridge(reportError),
   };
 }
