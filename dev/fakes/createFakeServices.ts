@@ -1,6 +1,7 @@
 import { createObservable } from "../../src/core/observable";
 import type { DeviceServices } from "../../src/core/platform/DeviceServices";
 import { FakeClock } from "./FakeClock";
+import { FakeNotifications } from "./FakeNotifications";
 import { FakeSignIn } from "./FakeSignIn";
 import { FakeStorage } from "./FakeStorage";
 import { FakeTokenStorage } from "./FakeTokenStorage";
@@ -14,6 +15,7 @@ function createDefaultServices() {
     getPreferredLocales: () => ["en-US"],
     isForeground: createObservable<boolean>(true),
     isOnline: createObservable<boolean>(true),
+    notifications: new FakeNotifications(),
     reportError: (message: string, cause: unknown) => console.info(message, cause),
     signIn: new FakeSignIn(),
     storage: new FakeStorage(),

@@ -1,5 +1,6 @@
 import type { FakeServices } from "../fakes/createFakeServices";
 import { DevWatch } from "../watch/DevWatch";
+import { NotificationTray } from "./NotificationTray";
 import { PhoneControls } from "./PhoneControls";
 
 export function PreviewTools({ services }: { services: FakeServices }) {
@@ -7,6 +8,7 @@ export function PreviewTools({ services }: { services: FakeServices }) {
     <>
       <DevWatch link={services.watchBridge} clock={services.clock} />
       <PhoneControls services={services} />
+      <NotificationTray services={services} />
     </>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { AppIcon, type IconName } from "../components/AppIcon";
 import { useSessionExpiryRedirect } from "../features/account/hooks/useSessionExpiryRedirect";
+import { useNotificationNavigation } from "../hooks/useNotificationNavigation";
 import type { TabRoutes } from "../models/routes";
 import { MaterialTabBar } from "./MaterialTabBar";
 import { TodayScreen } from "./TodayScreen";
@@ -19,6 +20,7 @@ const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
 
 export function TabNavigator() {
   const { t } = useTranslation();
+  useNotificationNavigation();
   useSessionExpiryRedirect();
 
   return (

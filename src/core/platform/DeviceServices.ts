@@ -1,6 +1,7 @@
 import type { Observable } from "../observable";
 import type { Clock } from "./Clock";
 import type { KeyValueStorage } from "./KeyValueStorage";
+import type { Notifications } from "./Notifications";
 import type { ReportError } from "./ReportError";
 import type { SignIn } from "./SignIn";
 import type { TokenStorage } from "./TokenStorage";
@@ -16,6 +17,7 @@ export interface DeviceServices {
   getPreferredLocales(): string[];
   isForeground: Observable<boolean>;
   isOnline: Observable<boolean>;
+  notifications: Notifications;
   reportError: ReportError;
   signIn: SignIn;
   storage: KeyValueStorage;

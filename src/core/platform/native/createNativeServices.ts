@@ -9,21 +9,25 @@ import { getApiBaseUrl } from "./buildSettings";
 import { createWatchBridge } from "./createWatchBridge";
 import { observeForeground, observeNetwork } from "./deviceState";
 import { keychainTokenStorage } from "./keychainTokenStorage";
+import { createNotifeeNotifications } from "./notifeeNotifications";
 import { systemClock } from "./systemClock";
 
 const reportError: ReportError = (message, cause) => console.warn(message, cause);
 
 export function createNativeServices(): DeviceServices {
+  const isForeground = observeForeground();
+  const storage = createAsyncStorage("hapjang");
   return {
     apiBaseUrl: getApiBaseUrl(),
     clock: systemClock,
     generateId: () => generateUuid(),
     getPreferredLocales: () => getLocales().map(({ languageTag }) => languageTag),
-    isForeground: observeForeground(),
+    isForeground,
     isOnline: observeNetwork(),
+    notifications: createNotifeeNotifications({ isForeground, reportError, storage }),
     reportError,
     signIn: appAuthSignIn,
-    storage: createAsyncStorage("hapjang"),
+    storage,
     tokenStorage: keychainTokenStorage,
     watchBridge: createWatchBridge(reportError),
   };
