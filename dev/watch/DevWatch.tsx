@@ -24,18 +24,17 @@ const OPPOSITE_SIDES = { left: "right", right: "left" } as const;
 interface DevWatchProps {
   link: FakeWatchLink;
   clock: Clock;
-  /** A BCP 47 tag, by default the browser's. */
-  languageTag?: string;
 }
 
 /** A simulated watch that runs the reference core, with controls that replace its sensors. */
-export function DevWatch({ link, clock, languageTag = navigator.language }: DevWatchProps) {
+export function DevWatch({ link, clock }: DevWatchProps) {
   const host = useWatchHost(link, clock);
   const [isFaceVisible, setIsFaceVisible] = useState(false);
+  const [isKorean, setIsKorean] = useState(navigator.language.startsWith("ko"));
   const { screen } = host.getView();
   const { wrist, crownSide } = host.getState().orientation;
   const isCrownActive = !isFaceVisible && CROWN_SCREENS.includes(screen.name);
-  const strings = languageTag.startsWith("ko") ? ko : en;
+  const strings = isKorean ? ko : en;
 
   function openApp() {
     if (!host.isRunning()) {
@@ -112,6 +111,11 @@ export function DevWatch({ link, clock, languageTag = navigator.language }: DevW
               icon: "close-octagon-outline",
               onPress: killApp,
               isDisabled: !host.isRunning(),
+            },
+            {
+              label: `Language: ${isKorean ? "Korean" : "English"}`,
+              icon: "translate",
+              onPress: () => setIsKorean(!isKorean),
             },
           ]}
         />

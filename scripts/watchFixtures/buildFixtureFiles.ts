@@ -2,6 +2,7 @@ import { CoreDriver } from "../../dev/watch/CoreDriver";
 import type { MotionSample } from "../../watch/typescript/motion/sample";
 import { BOW_SCENARIOS } from "./bowScenarios";
 import { CALIBRATION_SCENARIOS } from "./calibrationScenarios";
+import { DETECTOR_SCENARIOS } from "./detectorScenarios";
 import { formatClip, formatScenario } from "./fixtureFormat";
 import { MEDITATION_SCENARIOS } from "./meditationScenarios";
 import { STORAGE_SCENARIOS } from "./storageScenarios";
@@ -12,6 +13,7 @@ export type Scenarios = Record<string, (watch: CoreDriver) => void>;
 const SCENARIOS: Scenarios = {
   ...BOW_SCENARIOS,
   ...CALIBRATION_SCENARIOS,
+  ...DETECTOR_SCENARIOS,
   ...MEDITATION_SCENARIOS,
   ...STORAGE_SCENARIOS,
 };

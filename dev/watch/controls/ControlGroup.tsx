@@ -1,9 +1,9 @@
 import { Pressable, StyleSheet, Text, View } from "react-native";
 
 import { AppIcon, type IconName } from "../../../src/components/AppIcon";
+import { lightColors as colors } from "../../../src/theme/colors";
 import { fonts } from "../../../src/theme/fonts";
 import { spacing } from "../../../src/theme/spacing";
-import { usePanelColors } from "./usePanelColors";
 
 export interface Control {
   label: string;
@@ -13,10 +13,9 @@ export interface Control {
 }
 
 export function ControlGroup({ title, controls }: { title: string; controls: Control[] }) {
-  const colors = usePanelColors();
   return (
     <View role="group" aria-label={title} style={styles.group}>
-      <Text style={[fonts.labelMedium, { color: colors.onSurfaceVariant }]}>{title}</Text>
+      <Text style={styles.title}>{title}</Text>
       <View style={styles.grid}>
         {controls.map(({ label, icon, onPress, isDisabled }, index) => (
           <Pressable
@@ -27,15 +26,12 @@ export function ControlGroup({ title, controls }: { title: string; controls: Con
             onPress={onPress}
             style={({ pressed }) => [
               styles.button,
-              {
-                backgroundColor: pressed ? colors.primaryContainer : colors.surface,
-                borderColor: colors.outlineVariant,
-              },
+              pressed && styles.pressed,
               isDisabled && styles.disabled,
             ]}
           >
             <AppIcon name={icon} color={colors.primary} size={18} />
-            <Text style={[fonts.labelLarge, { color: colors.onSurface }]}>{label}</Text>
+            <Text style={styles.label}>{label}</Text>
           </Pressable>
         ))}
       </View>
@@ -48,6 +44,8 @@ const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xxs },
   button: {
     alignItems: "center",
+    backgroundColor: colors.surface,
+    borderColor: colors.outlineVariant,
     borderRadius: spacing.sm,
     borderWidth: 1,
     flexBasis: "45%",
@@ -57,5 +55,8 @@ const styles = StyleSheet.create({
     minHeight: 44,
     paddingHorizontal: spacing.xs,
   },
+  title: { ...fonts.labelMedium, color: colors.onSurfaceVariant },
+  label: { ...fonts.labelLarge, color: colors.onSurface },
+  pressed: { backgroundColor: colors.primaryContainer },
   disabled: { opacity: 0.45 },
 });

@@ -10,11 +10,11 @@ import Animated, {
 
 import { AppIcon } from "../../../src/components/AppIcon";
 import { combineSubscriptions } from "../../../src/core/emitter";
+import { lightColors as colors } from "../../../src/theme/colors";
 import { fonts } from "../../../src/theme/fonts";
 import { spacing } from "../../../src/theme/spacing";
 import type { Feedback } from "../../../watch/typescript/effects";
 import type { WatchHost } from "../WatchHost";
-import { usePanelColors } from "./usePanelColors";
 
 const PULSE_DURATION_MS = 600;
 const LABEL_DURATION_MS = 4000;
@@ -34,7 +34,6 @@ const FEEDBACK_LABELS: Record<Feedback, string> = {
 
 /** Shows each haptic as a ring that fades around `children`, with its name below. */
 export function HapticPulse({ host, children }: { host: WatchHost; children: ReactNode }) {
-  const colors = usePanelColors();
   const [feedback, setFeedback] = useState<Feedback | null>(null);
   const intensity = useSharedValue(0);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: intensity.get() }));
@@ -57,14 +56,7 @@ export function HapticPulse({ host, children }: { host: WatchHost; children: Rea
   return (
     <View style={styles.container}>
       <View>
-        <Animated.View
-          style={[
-            StyleSheet.absoluteFill,
-            styles.pulse,
-            { backgroundColor: colors.bowingFill },
-            pulseStyle,
-          ]}
-        />
+        <Animated.View style={[StyleSheet.absoluteFill, styles.pulse, pulseStyle]} />
         {children}
       </View>
       <View role="status" aria-label="Haptic" style={styles.label}>
@@ -72,12 +64,10 @@ export function HapticPulse({ host, children }: { host: WatchHost; children: Rea
           <>
             <AppIcon
               name={feedback === "bellCue" ? "bell-ring" : "vibrate"}
-              color={colors.bowing}
+              color={colors.onSurface}
               size={18}
             />
-            <Text style={[fonts.labelLarge, { color: colors.bowing }]}>
-              {FEEDBACK_LABELS[feedback]}
-            </Text>
+            <Text style={styles.text}>{FEEDBACK_LABELS[feedback]}</Text>
           </>
         )}
       </View>
@@ -87,6 +77,7 @@ export function HapticPulse({ host, children }: { host: WatchHost; children: Rea
 
 const styles = StyleSheet.create({
   container: { alignItems: "center" },
-  pulse: { borderRadius: "50%" },
+  pulse: { backgroundColor: colors.bowingFill, borderRadius: "50%" },
+  text: { ...fonts.labelLarge, color: colors.onSurface },
   label: { alignItems: "center", flexDirection: "row", gap: spacing.xxs, height: spacing.lg },
 });

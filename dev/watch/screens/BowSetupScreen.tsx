@@ -20,28 +20,30 @@ export function BowSetupScreen({
   const { strings } = use(WatchContext);
   return (
     <>
-      <BackButton />
-      <Column>
-        <Caption>{strings.target}</Caption>
-        <Row>
-          <ScreenButton button="minus" icon="minus" accessibilityLabel={strings.lowerTarget} />
-          <View style={{ width: TARGET_WIDTH }}>
-            <Figure size={62} maxWidth={TARGET_WIDTH}>
-              {formatCount(target)}
-            </Figure>
-          </View>
-          <ScreenButton button="plus" icon="plus" accessibilityLabel={strings.raiseTarget} />
-        </Row>
-        <ScreenButton button="start" label={strings.start} tone="bowing" width={140} />
-      </Column>
-      <Footer inset={15}>
-        <ScreenButton
-          button="calibrate"
-          label={isCalibrated ? strings.recalibrate : strings.calibrate}
-          tone="link"
-          width={120}
-        />
+      <Footer inset={30}>
+        <Column gap={0}>
+          <Column gap={7}>
+            <Caption>{strings.target}</Caption>
+            <Row>
+              <ScreenButton button="minus" icon="minus" accessibilityLabel={strings.lowerTarget} />
+              <View style={{ width: TARGET_WIDTH }}>
+                <Figure size={62} maxWidth={TARGET_WIDTH}>
+                  {formatCount(target)}
+                </Figure>
+              </View>
+              <ScreenButton button="plus" icon="plus" accessibilityLabel={strings.raiseTarget} />
+            </Row>
+            <ScreenButton button="start" label={strings.start} tone="bowing" width={140} />
+          </Column>
+          <ScreenButton
+            button="calibrate"
+            label={isCalibrated ? strings.recalibrate : strings.calibrate}
+            tone="link"
+            width={120}
+          />
+        </Column>
       </Footer>
+      <BackButton />
     </>
   );
 }
