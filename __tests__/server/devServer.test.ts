@@ -1,5 +1,3 @@
-import { jest } from "@jest/globals";
-
 import { DatabaseUnavailableError } from "../../dev/server/localDatabase";
 import { seedDatabase } from "../../dev/server/seedDatabase";
 import { startDevServer } from "../../dev/server/startDevServer";

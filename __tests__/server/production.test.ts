@@ -47,6 +47,18 @@ test("bundles only server and contracts sources", () => {
   expect(sources.filter((source) => !/^\.\.\/(src|\.\.\/contracts)\//.test(source))).toEqual([]);
 });
 
+test("imports only packages that the server declares as dependencies", () => {
+  const { dependencies } = JSON.parse(readFileSync("server/package.json", "utf8"));
+  const imports = readFileSync("server/dist/main.js", "utf8").matchAll(
+    / from "((?:@[\w.-]+\/)?[\w.-]+)[/"]/g,
+  );
+
+  const packageNames = [...imports].map(([, packageName]) => packageName);
+
+  expect(packageNames).toContain("express");
+  expect(packageNames.filter((packageName) => !(packageName in dependencies))).toEqual([]);
+});
+
 test("exits at start-up and names a missing setting", () => {
   const { status, stdout } = spawnSync(process.execPath, ["server/dist/main.js"], {
     env: SETTINGS,

@@ -1,9 +1,8 @@
 import { once } from "node:events";
 import http from "node:http";
 
-import { getAccountEndpoint } from "@hapjang/contracts/api/account";
+import { deleteAccountEndpoint, getAccountEndpoint } from "@hapjang/contracts/api/account";
 import {
-  deleteBackupEndpoint,
   deleteBackupSessionEndpoint,
   getBackupSummaryEndpoint,
   listBackupSessionsEndpoint,
@@ -24,7 +23,7 @@ beforeEach(async () => {
   fakeServer = http.createServer();
   await once(fakeServer.listen(0, "127.0.0.1"), "listening");
   client = createApiClient({
-    baseUrl: `http://127.0.0.1:${fakeServer.address().port}/`,
+    baseUrl: `http://127.0.0.1:${fakeServer.address().port}`,
     getToken,
     onTokenRefused,
   });
@@ -162,14 +161,14 @@ describe("a refusing server", () => {
   ])("keeps the session with a %i and reports %s", async (status, code) => {
     setResponse(status, { error: { code, message: "" } });
 
-    await expect(client.sendRequest(deleteBackupEndpoint)).rejects.toMatchObject({ code });
+    await expect(client.sendRequest(deleteAccountEndpoint)).rejects.toMatchObject({ code });
     expect(onTokenRefused).not.toHaveBeenCalled();
   });
 
   test.each([200, 502])("fails the request with an HTML page of status %i", async (status) => {
     setResponse(status, "<h1>Sign in to this network</h1>");
 
-    await expect(client.sendRequest(deleteBackupEndpoint)).rejects.toMatchObject({
+    await expect(client.sendRequest(deleteAccountEndpoint)).rejects.toMatchObject({
       code: "invalid_response",
     });
   });

@@ -56,6 +56,12 @@ test("keeps equal subjects of two providers apart", async () => {
   expect((await server.signIn({ provider: "apple", subject })).uid).not.toBe(uid);
 });
 
+test("signs in with UTC when the phone's time zone is unknown", async () => {
+  const user = await server.signIn({ timeZone: "GMT+09:00" });
+
+  expect((await user.sendRequest("GET", "/account")).body.timeZone).toBe("UTC");
+});
+
 test("stores neither the name nor the email address of a token", async () => {
   const response = await postIdToken(
     await createIdToken({ name: "private-name", email: "private-name@example.org" }),

@@ -33,7 +33,11 @@ export const signInEndpoint = defineEndpoint({
   method: "POST",
   path: "/auth/session",
   auth: "none",
-  body: z.strictObject({ credential: signInCredentialSchema, timeZone: timeZoneSchema }),
+  body: z.strictObject({
+    credential: signInCredentialSchema,
+    // Only groups need the time zone, so an unknown one must not keep anyone from their backup.
+    timeZone: z.string().pipe(timeZoneSchema.catch("UTC")),
+  }),
   response: z.object({ token: z.string(), account: accountSchema }),
 });
 

@@ -3,6 +3,7 @@ import { z } from "zod";
 import { MAX_BOW_COUNT, MAX_MEDITATION_MIN } from "../limits";
 import { idSchema } from "../primitives";
 import { bowCountSchema, bowTargetSchema } from "../sessions";
+import { accountSchema } from "./account";
 import { defineEndpoint } from "./endpoint";
 import { storableDateSchema } from "./fields";
 
@@ -13,7 +14,7 @@ const MAX_DURATION_SEC = MAX_BOW_COUNT * 60 * 60;
 const TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d:[0-5]\d(Z|[+-]([01]\d|2[0-3]):[0-5]\d)$/;
 
 /** The summary of one session. Strict, so that heart rate can never be stored by mistake. */
-const backupRowSchema = z
+export const backupRowSchema = z
   .strictObject({
     id: idSchema,
     date: storableDateSchema,
@@ -73,4 +74,5 @@ export const deleteBackupEndpoint = defineEndpoint({
   method: "DELETE",
   path: "/backup",
   auth: "required",
+  response: accountSchema,
 });

@@ -7,7 +7,7 @@ import {
   uploadSessionsEndpoint,
 } from "@hapjang/contracts/api/backup";
 
-import { lockAccount } from "../account/queries";
+import { getAccount, lockAccount } from "../account/queries";
 import type { ServerContext } from "../context";
 import { runTransaction } from "../database/transaction";
 import { HttpError } from "../http/HttpError";
@@ -47,7 +47,10 @@ export function createBackupRoutes({ pool }: ServerContext): Route[] {
     ),
 
     defineRoute(deleteBackupEndpoint, ({ session }) =>
-      runTransaction(pool, (client) => deleteBackup(client, session.uid)),
+      runTransaction(pool, async (client) => {
+        await deleteBackup(client, session.uid);
+        return getAccount(client, session.uid);
+      }),
     ),
   ];
 }

@@ -1,6 +1,6 @@
 import type { Endpoint, EndpointRequest, EndpointResponse } from "@hapjang/contracts/api/endpoint";
 import { errorResponseSchema } from "@hapjang/contracts/api/errors";
-import { attempt } from "es-toolkit";
+import { attempt } from "es-toolkit/util";
 
 import { ApiError } from "./ApiError";
 
@@ -90,7 +90,7 @@ export function createApiClient({
       throw new ApiError("unauthenticated", `${endpoint.method} ${endpoint.path} needs a session`);
     }
 
-    const url = baseUrl.replace(/\/$/, "") + buildPath(endpoint, request);
+    const url = baseUrl + buildPath(endpoint, request);
     const { status, text } = await fetchText(url, {
       method: endpoint.method,
       headers: {

@@ -1,0 +1,14 @@
+import { setTimeout } from "node:timers/promises";
+
+const TIMEOUT_MS = 20_000;
+const POLL_INTERVAL_MS = 10;
+
+export async function waitUntil(condition: () => boolean | Promise<boolean>): Promise<void> {
+  const deadlineMs = performance.now() + TIMEOUT_MS;
+  while (!(await condition())) {
+    if (performance.now() > deadlineMs) {
+      throw new Error(`condition stayed false for ${TIMEOUT_MS} ms: ${condition}`);
+    }
+    await setTimeout(POLL_INTERVAL_MS);
+  }
+}
