@@ -1,7 +1,7 @@
 import type { LocalDate } from "@hapjang/contracts/primitives";
 
 import type { DayStat } from "../../models/records";
-import { countDaysBetween } from "../time/localDates";
+import { addDays, countDaysBetween } from "../time/localDates";
 
 export function hasBows(dayStat: DayStat): boolean {
   return dayStat.bowCount > 0;
@@ -17,8 +17,10 @@ export function computeStreak(
   today: LocalDate,
   isPracticeDay = hasBows,
 ): number {
+  // After a flight west, the last session can be dated tomorrow.
+  const tomorrow = addDays(today, 1);
   const practiceDays = dayStats.filter(
-    (dayStat) => dayStat.date <= today && isPracticeDay(dayStat),
+    (dayStat) => dayStat.date <= tomorrow && isPracticeDay(dayStat),
   );
   let streak = 0;
   let laterDate = today;
