@@ -1,6 +1,7 @@
 import { focusManager, onlineManager } from "@tanstack/react-query";
 
 import { accountSessionAtom } from "../atoms/accountAtoms";
+import { revealedBadgeStoreAtom, sharedBadgeStoreAtom } from "../atoms/badgeAtoms";
 import {
   databaseAtom,
   dateTrackerAtom,
@@ -8,6 +9,7 @@ import {
   networkMonitorAtom,
   watchMonitorAtom,
 } from "../atoms/deviceAtoms";
+import { practiceGoalStoreAtom } from "../atoms/practiceGoalAtoms";
 import { i18nAtom, localeAtom, settingsStoreAtom } from "../atoms/preferenceAtoms";
 import { queryClientAtom } from "../atoms/queryClientAtom";
 import { sessionRepositoryAtom } from "../atoms/recordAtoms";
@@ -20,6 +22,8 @@ import type { DeviceServices } from "../core/platform/DeviceServices";
 import { createSessionRepository } from "../core/records/createSessionRepository";
 import { createLocalDatabase } from "../core/storage/localDatabase";
 import { startDateTracker } from "../core/time/startDateTracker";
+import { revealedBadgeKeysDefinition, sharedBadgesDefinition } from "../models/badges";
+import { practiceGoalsDefinition } from "../models/practiceGoal";
 import { settingsDefinition } from "../models/settings";
 import { calibrationsDefinition, cueRulesDefinition } from "../models/watchSettings";
 import { createQueryClient } from "./createQueryClient";
@@ -34,6 +38,9 @@ export function startCoreServices(store: AppStore, deviceServices: DeviceService
   const settingsStore = database.createValue(settingsDefinition);
   const cueRuleStore = database.createValue(cueRulesDefinition);
   const calibrationStore = database.createValue(calibrationsDefinition);
+  const sharedBadgeStore = database.createValue(sharedBadgesDefinition);
+  const revealedBadgeStore = database.createValue(revealedBadgeKeysDefinition);
+  const practiceGoalStore = database.createValue(practiceGoalsDefinition);
   const accountSession = createAccountSession(database, deviceServices);
   const queryClient = createQueryClient();
   const dateTracker = startDateTracker(clock, deviceServices.isForeground);
@@ -46,6 +53,9 @@ export function startCoreServices(store: AppStore, deviceServices: DeviceService
   store.set(settingsStoreAtom, settingsStore);
   store.set(cueRuleStoreAtom, cueRuleStore);
   store.set(calibrationStoreAtom, calibrationStore);
+  store.set(sharedBadgeStoreAtom, sharedBadgeStore);
+  store.set(revealedBadgeStoreAtom, revealedBadgeStore);
+  store.set(practiceGoalStoreAtom, practiceGoalStore);
   store.set(accountSessionAtom, accountSession);
   store.set(queryClientAtom, queryClient);
   store.set(dateTrackerAtom, dateTracker);
@@ -59,6 +69,8 @@ export function startCoreServices(store: AppStore, deviceServices: DeviceService
     settingsStore,
     cueRuleStore,
     calibrationStore,
+    sharedBadgeStore,
+    practiceGoalStore,
     accountSession,
     queryClient,
     dateTracker,

@@ -21,7 +21,7 @@ export type StackRoutes = {
   Verse: { date: LocalDate };
   VerseCalendar: undefined;
   PersonalVerseEditor: { date: LocalDate };
-  PracticeGoal: undefined;
+  PracticeGoal: { goalId?: string } | undefined;
   PracticeGoalEditor: { goalId?: string } | undefined;
   Account: { closeAfterSignIn?: boolean } | undefined;
   Settings: undefined;
