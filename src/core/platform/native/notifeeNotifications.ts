@@ -96,9 +96,7 @@ export function createNotifeeNotifications(options: NotifeeOptions): Notificatio
         alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
       });
     },
-    async cancelNotifications(ids) {
-      await Promise.all(ids.map((id) => notifee.cancelNotification(id)));
-    },
+    cancelNotifications: (ids) => notifee.cancelAllNotifications(ids),
     pendingDestination,
     clearPendingDestination: () => pendingDestination.setState(null),
   };

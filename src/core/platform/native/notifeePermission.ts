@@ -43,8 +43,9 @@ export function observeNotifeePermission({
 
   async function promptIfUndetermined(): Promise<NotificationPermission> {
     if ((await readPermission()) === "undetermined") {
-      await notifee.requestPermission();
+      // Written first, so that a failing write cannot make the prompt repeat.
       await storage.setMany({ [PROMPT_SHOWN_KEY]: "true" });
+      await notifee.requestPermission();
     }
     return readPermission();
   }
