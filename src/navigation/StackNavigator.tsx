@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
 import { AccountScreen } from "../features/account/screens/AccountScreen";
+import { AddSessionScreen } from "../features/history/screens/AddSessionScreen";
+import { SessionDetailScreen } from "../features/history/screens/SessionDetailScreen";
 import type { StackRoutes } from "../models/routes";
 import { TabNavigator } from "./TabNavigator";
 
@@ -11,6 +13,8 @@ export function StackNavigator() {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Account" component={AccountScreen} />
+      <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
+      <Stack.Screen name="AddSession" component={AddSessionScreen} />
     </Stack.Navigator>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { AppIcon, type IconName } from "../components/AppIcon";
 import { useSessionExpiryRedirect } from "../features/account/hooks/useSessionExpiryRedirect";
+import { HistoryScreen } from "../features/history/screens/HistoryScreen";
 import { useNotificationNavigation } from "../hooks/useNotificationNavigation";
 import type { TabRoutes } from "../models/routes";
 import { MaterialTabBar } from "./MaterialTabBar";
@@ -33,6 +34,7 @@ export function TabNavigator() {
       })}
     >
       <Tab.Screen name="Today" component={TodayScreen} />
+      <Tab.Screen name="History" component={HistoryScreen} />
     </Tab.Navigator>
   );
 }
