@@ -1,6 +1,7 @@
 import { createObservable } from "../../src/core/observable";
 import type { DeviceServices } from "../../src/core/platform/DeviceServices";
 import { FakeClock } from "./FakeClock";
+import { FakeHealthStore } from "./FakeHealthStore";
 import { FakeNotifications } from "./FakeNotifications";
 import { FakeSignIn } from "./FakeSignIn";
 import { FakeStorage } from "./FakeStorage";
@@ -13,6 +14,7 @@ function createDefaultServices() {
     clock: new FakeClock(),
     generateId: (): string => crypto.randomUUID(),
     getPreferredLocales: () => ["en-US"],
+    healthStore: new FakeHealthStore(),
     isForeground: createObservable<boolean>(true),
     isOnline: createObservable<boolean>(true),
     notifications: new FakeNotifications(),

@@ -5,6 +5,9 @@ import { combineSubscriptions } from "../core/emitter";
 import type { DeviceServices } from "../core/platform/DeviceServices";
 import { accountActionsAtom, backupServiceAtom } from "../features/account/atoms";
 import { startAccountServices } from "../features/account/services/startAccountServices";
+import { healthPermissionAtom, healthSyncAtom } from "../features/health/atoms";
+import { startHealthPermission } from "../features/health/services/startHealthPermission";
+import { startHealthSync } from "../features/health/services/startHealthSync";
 import { watchSyncAtom } from "../features/watch/atoms";
 import { startWatchSync } from "../features/watch/services/startWatchSync";
 import { DEFAULT_MIX_ID } from "../models/soundMix";
@@ -36,10 +39,21 @@ export function startApp(deviceServices: DeviceServices): RunningApp {
   store.set(backupServiceAtom, account.backup);
   store.set(accountActionsAtom, account.actions);
 
+  const healthPermission = startHealthPermission(services);
+  const healthSync = startHealthSync({ ...services, healthPermission });
+  store.set(healthPermissionAtom, healthPermission);
+  store.set(healthSyncAtom, healthSync);
+
   return {
     store,
     // Last, because the features above add their stored values to the database.
     loaded: services.database.load(),
-    stop: combineSubscriptions(stopCoreServices, watchSync.stop, account.stop),
+    stop: combineSubscriptions(
+      stopCoreServices,
+      watchSync.stop,
+      account.stop,
+      healthPermission.stop,
+      healthSync.stop,
+    ),
   };
 }

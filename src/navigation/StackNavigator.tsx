@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
 import { AccountScreen } from "../features/account/screens/AccountScreen";
+import { HealthScreen } from "../features/health/screens/HealthScreen";
 import { AddSessionScreen } from "../features/history/screens/AddSessionScreen";
 import { SessionDetailScreen } from "../features/history/screens/SessionDetailScreen";
 import type { StackRoutes } from "../models/routes";
@@ -15,6 +16,7 @@ export function StackNavigator() {
       <Stack.Screen name="Account" component={AccountScreen} />
       <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
       <Stack.Screen name="AddSession" component={AddSessionScreen} />
+      <Stack.Screen name="Health" component={HealthScreen} />
     </Stack.Navigator>
   );
 }

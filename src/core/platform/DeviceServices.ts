@@ -1,5 +1,6 @@
 import type { Observable } from "../observable";
 import type { Clock } from "./Clock";
+import type { HealthStore } from "./HealthStore";
 import type { KeyValueStorage } from "./KeyValueStorage";
 import type { Notifications } from "./Notifications";
 import type { ReportError } from "./ReportError";
@@ -15,6 +16,7 @@ export interface DeviceServices {
   generateId(): string;
   /** BCP 47 tags in the user's order of preference. */
   getPreferredLocales(): string[];
+  healthStore: HealthStore;
   isForeground: Observable<boolean>;
   isOnline: Observable<boolean>;
   notifications: Notifications;

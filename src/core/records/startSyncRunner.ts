@@ -16,6 +16,8 @@ interface SyncRunnerOptions {
   batchSize: number;
   /** While this returns `false`, entries stay pending. */
   isEnabled(): boolean;
+  /** An entry for which this returns `false` stays pending, and does not count as a failure. */
+  canSend?(entry: SessionEntry): boolean;
   /**
    * Sends one batch and resolves with the entries that need no further attempt. The others stay
    * pending and do not block later batches. Rejects when the whole target is unavailable.
@@ -36,7 +38,7 @@ export interface SyncRunner extends Observable<SyncStatus> {
 
 /** Delivers the entries that are pending for `target`: at start-up, on changes, and with backoff. */
 export function startSyncRunner(options: SyncRunnerOptions): SyncRunner {
-  const { sessionRepository, target } = options;
+  const { sessionRepository, target, canSend = () => true } = options;
   const status = createObservable<SyncStatus>("idle");
   const runMutex = new Mutex();
   let retryDelayMs = MIN_RETRY_DELAY_MS;
@@ -49,7 +51,7 @@ export function startSyncRunner(options: SyncRunnerOptions): SyncRunner {
     await sessionRepository.load();
     const pendingEntries = sessionRepository
       .listEntries()
-      .filter((entry) => entry.pendingTargets.includes(target));
+      .filter((entry) => entry.pendingTargets.includes(target) && canSend(entry));
     let isComplete = true;
     for (const batch of chunk(pendingEntries, options.batchSize)) {
       if (isStopped || !options.isEnabled()) {

@@ -8,6 +8,7 @@ import { appAuthSignIn } from "./appAuthSignIn";
 import { getApiBaseUrl } from "./buildSettings";
 import { createWatchBridge } from "./createWatchBridge";
 import { observeForeground, observeNetwork } from "./deviceState";
+import { healthStore } from "./healthStore";
 import { keychainTokenStorage } from "./keychainTokenStorage";
 import { createNotifeeNotifications } from "./notifeeNotifications";
 import { systemClock } from "./systemClock";
@@ -22,6 +23,7 @@ export function createNativeServices(): DeviceServices {
     clock: systemClock,
     generateId: () => generateUuid(),
     getPreferredLocales: () => getLocales().map(({ languageTag }) => languageTag),
+    healthStore,
     isForeground,
     isOnline: observeNetwork(),
     notifications: createNotifeeNotifications({ isForeground, reportError, storage }),

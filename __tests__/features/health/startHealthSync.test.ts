@@ -1,0 +1,128 @@
+import { buildBowSession, buildMeditationSession } from "../../../dev/samples/buildSessions";
+import { startTestApp } from "../../support/startTestApp";
+import { pressButtons, startTestWatch } from "../../support/testWatch";
+
+jest.useFakeTimers();
+
+const MINUTE_MS = 60_000;
+const bowSession = buildBowSession({ startedAt: "2027-03-10T05:00:00+09:00", durationSec: 960 });
+
+let app, healthStore;
+
+function finishPendingWork() {
+  return jest.advanceTimersByTimeAsync(0);
+}
+
+async function addSession(session) {
+  await app.sessionRepository.addSession(session);
+  await finishPendingWork();
+}
+
+async function reopenApp() {
+  app.services.isForeground.setState(false);
+  app.services.isForeground.setState(true);
+  await finishPendingWork();
+}
+
+function listHealthEntries() {
+  return [...healthStore.entryBySessionId.values()];
+}
+
+beforeEach(async () => {
+  app = await startTestApp();
+  healthStore = app.services.healthStore;
+  jest.spyOn(healthStore, "requestAccess");
+  await finishPendingWork();
+});
+
+test("writes a bow session as a workout", async () => {
+  await addSession(bowSession);
+
+  expect(listHealthEntries()).toEqual([
+    {
+      type: "workout",
+      sessionId: bowSession.id,
+      startMs: Date.parse("2027-03-10T05:00:00+09:00"),
+      endMs: Date.parse("2027-03-10T05:16:00+09:00"),
+    },
+  ]);
+});
+
+test("writes 23 mindful minutes for 30 planned minutes ended at 23:00", async () => {
+  const watch = startTestWatch(app.services);
+  watch.pressButton("meditate");
+  watch.turnCrown(15);
+  watch.pressButton("start");
+  watch.skipTime(23 * MINUTE_MS);
+
+  pressButtons(watch, "finish", "yes");
+  await finishPendingWork();
+
+  const [{ type, startMs, endMs }] = listHealthEntries();
+  expect([type, endMs - startMs]).toEqual(["mindfulness", 23 * MINUTE_MS]);
+});
+
+test("deletes the entry of a deleted session", async () => {
+  await addSession(bowSession);
+
+  await app.sessionRepository.deleteSession(bowSession.id);
+  await finishPendingWork();
+
+  expect(listHealthEntries()).toEqual([]);
+});
+
+test("retries a failed write after a restart", async () => {
+  healthStore.shouldFailWrites = true;
+  await addSession(bowSession);
+  app.stop();
+  healthStore.shouldFailWrites = false;
+
+  await startTestApp(app.services);
+  await finishPendingWork();
+
+  expect(listHealthEntries()).toHaveLength(1);
+});
+
+test("writes only the permitted type", async () => {
+  healthStore.typesToGrant = ["workout"];
+
+  await addSession(buildMeditationSession());
+  await addSession(bowSession);
+
+  expect(listHealthEntries()).toMatchObject([{ type: "workout" }]);
+});
+
+test("writes earlier sessions once the permission is turned back on", async () => {
+  healthStore.typesToGrant = [];
+  await addSession(bowSession);
+
+  healthStore.writableTypes = ["workout"];
+  await reopenApp();
+
+  expect(listHealthEntries()).toHaveLength(1);
+});
+
+describe("the permission request", () => {
+  test("waits for the first session", async () => {
+    await reopenApp();
+
+    expect(healthStore.requestAccess).not.toHaveBeenCalled();
+  });
+
+  test("waits while the app is in the background", async () => {
+    app.services.isForeground.setState(false);
+
+    await addSession(bowSession);
+
+    expect(healthStore.requestAccess).not.toHaveBeenCalled();
+  });
+
+  test("is not repeated after a refusal", async () => {
+    healthStore.typesToGrant = [];
+    await addSession(bowSession);
+
+    await reopenApp();
+
+    expect(healthStore.requestAccess).toHaveBeenCalledTimes(1);
+  });
+});
