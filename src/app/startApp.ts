@@ -1,10 +1,16 @@
 import { createStore } from "jotai/vanilla";
 
+import { accountAtom } from "../atoms/accountAtoms";
 import type { AppStore } from "../atoms/serviceAtoms";
 import { combineSubscriptions } from "../core/emitter";
 import type { DeviceServices } from "../core/platform/DeviceServices";
-import { accountActionsAtom, backupServiceAtom } from "../features/account/atoms";
+import {
+  accountActionsAtom,
+  backupCoverageAtom,
+  backupServiceAtom,
+} from "../features/account/atoms";
 import { startAccountServices } from "../features/account/services/startAccountServices";
+import { startDigestServices } from "../features/digest/services/startDigestServices";
 import { healthPermissionAtom, healthSyncAtom } from "../features/health/atoms";
 import { startHealthPermission } from "../features/health/services/startHealthPermission";
 import { startHealthSync } from "../features/health/services/startHealthSync";
@@ -44,6 +50,12 @@ export function startApp(deviceServices: DeviceServices): RunningApp {
   store.set(healthPermissionAtom, healthPermission);
   store.set(healthSyncAtom, healthSync);
 
+  const digest = startDigestServices({
+    ...services,
+    onSessionStored: watchSync.onSessionStored,
+    getLocalOnlyCounts: () => (store.get(accountAtom) ? null : store.get(backupCoverageAtom)),
+  });
+
   return {
     store,
     // Last, because the features above add their stored values to the database.
@@ -54,6 +66,7 @@ export function startApp(deviceServices: DeviceServices): RunningApp {
       account.stop,
       healthPermission.stop,
       healthSync.stop,
+      digest.stop,
     ),
   };
 }

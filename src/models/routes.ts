@@ -13,7 +13,7 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Welcome: undefined;
-  Guide: undefined;
+  Guide: { initialStep: "pairing" } | undefined;
   SessionDetail: { sessionId: string };
   AddSession: { date: LocalDate };
   GroupDetail: { groupId: string };

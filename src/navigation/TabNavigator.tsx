@@ -3,6 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import { AppIcon, type IconName } from "../components/AppIcon";
 import { useSessionExpiryRedirect } from "../features/account/hooks/useSessionExpiryRedirect";
+import { BadgeReveal } from "../features/badges/components/BadgeReveal";
+import { BadgesScreen } from "../features/badges/screens/BadgesScreen";
 import { HistoryScreen } from "../features/history/screens/HistoryScreen";
 import { useNotificationNavigation } from "../hooks/useNotificationNavigation";
 import type { TabRoutes } from "../models/routes";
@@ -25,16 +27,20 @@ export function TabNavigator() {
   useSessionExpiryRedirect();
 
   return (
-    <Tab.Navigator
-      tabBar={(tabBarProps) => <MaterialTabBar {...tabBarProps} />}
-      screenOptions={({ route }) => ({
-        headerShown: false,
-        title: t(`common.tabs.${route.name}`),
-        tabBarIcon: ({ color }) => <AppIcon name={TAB_ICONS[route.name]} color={color} />,
-      })}
-    >
-      <Tab.Screen name="Today" component={TodayScreen} />
-      <Tab.Screen name="History" component={HistoryScreen} />
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator
+        tabBar={(tabBarProps) => <MaterialTabBar {...tabBarProps} />}
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          title: t(`common.tabs.${route.name}`),
+          tabBarIcon: ({ color }) => <AppIcon name={TAB_ICONS[route.name]} color={color} />,
+        })}
+      >
+        <Tab.Screen name="Today" component={TodayScreen} />
+        <Tab.Screen name="History" component={HistoryScreen} />
+        <Tab.Screen name="Badges" component={BadgesScreen} />
+      </Tab.Navigator>
+      <BadgeReveal />
+    </>
   );
 }

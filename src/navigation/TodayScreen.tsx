@@ -1,6 +1,8 @@
 import { useTranslation } from "react-i18next";
 
 import { Screen } from "../components/Screen";
+import { NextBadgeCard } from "../features/badges/components/NextBadgeCard";
+import { PracticeGoalCard } from "../features/goal/components/PracticeGoalCard";
 import { BowSummaryCard } from "../features/today/components/BowSummaryCard";
 import { QuarantineBanner } from "../features/today/components/QuarantineBanner";
 import { WatchBanner } from "../features/watch/components/WatchBanner";
@@ -12,6 +14,8 @@ export function TodayScreen() {
       <QuarantineBanner />
       <WatchBanner />
       <BowSummaryCard />
+      <PracticeGoalCard />
+      <NextBadgeCard />
     </Screen>
   );
 }

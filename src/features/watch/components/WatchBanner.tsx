@@ -22,7 +22,10 @@ export function WatchBanner() {
       <NoticeBanner
         icon="watch"
         message={t("watch.notPaired")}
-        action={{ label: t("watch.showGuide"), onPress: () => navigation.navigate("Guide") }}
+        action={{
+          label: t("watch.showGuide"),
+          onPress: () => navigation.navigate("Guide", { initialStep: "pairing" }),
+        }}
       />
     );
   }
