@@ -1,5 +1,6 @@
 import { createObservable } from "../../src/core/observable";
 import type { DeviceServices } from "../../src/core/platform/DeviceServices";
+import { FakeAudioOutput } from "./FakeAudioOutput";
 import { FakeClock } from "./FakeClock";
 import { FakeHealthStore } from "./FakeHealthStore";
 import { FakeNotifications } from "./FakeNotifications";
@@ -11,6 +12,7 @@ import { FakeWatchLink } from "./FakeWatchLink";
 function createDefaultServices() {
   return {
     apiBaseUrl: "",
+    audioOutput: new FakeAudioOutput(),
     clock: new FakeClock(),
     generateId: (): string => crypto.randomUUID(),
     getPreferredLocales: () => ["en-US"],

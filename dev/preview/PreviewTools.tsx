@@ -1,4 +1,5 @@
 import type { FakeServices } from "../fakes/createFakeServices";
+import { AudioControls } from "../sound/AudioControls";
 import { DevWatch } from "../watch/DevWatch";
 import { NotificationTray } from "./NotificationTray";
 import { PhoneControls } from "./PhoneControls";
@@ -8,6 +9,7 @@ export function PreviewTools({ services }: { services: FakeServices }) {
     <>
       <DevWatch link={services.watchBridge} clock={services.clock} />
       <PhoneControls services={services} />
+      <AudioControls audioOutput={services.audioOutput} />
       <NotificationTray services={services} />
     </>
   );

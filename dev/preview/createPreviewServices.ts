@@ -1,4 +1,5 @@
 import { createFakeServices, type FakeServices } from "../fakes/createFakeServices";
+import { FakeAudioOutput } from "../fakes/FakeAudioOutput";
 import { FakeClock } from "../fakes/FakeClock";
 import { FakeSignIn } from "../fakes/FakeSignIn";
 import { FakeStorage } from "../fakes/FakeStorage";
@@ -10,6 +11,7 @@ import type { PreviewOptions } from "./previewOptions";
 export function createPreviewServices({ now }: PreviewOptions): FakeServices {
   const services = createFakeServices({
     apiBaseUrl: import.meta.env.VITE_API_URL ?? "",
+    audioOutput: new FakeAudioOutput(() => new AudioContext()),
     clock: new FakeClock({ now, timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone }),
     getPreferredLocales: () => [...navigator.languages],
     signIn: new FakeSignIn(import.meta.env.VITE_ISSUER_URL, chooseTestLogin),

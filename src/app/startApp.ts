@@ -14,9 +14,10 @@ import { startDigestServices } from "../features/digest/services/startDigestServ
 import { healthPermissionAtom, healthSyncAtom } from "../features/health/atoms";
 import { startHealthPermission } from "../features/health/services/startHealthPermission";
 import { startHealthSync } from "../features/health/services/startHealthSync";
+import { mixStoreAtom, soundPlayerAtom } from "../features/sound/atoms";
+import { startSound } from "../features/sound/services/startSound";
 import { watchSyncAtom } from "../features/watch/atoms";
 import { startWatchSync } from "../features/watch/services/startWatchSync";
-import { DEFAULT_MIX_ID } from "../models/soundMix";
 import { startCoreServices } from "./startCoreServices";
 
 export interface RunningApp {
@@ -33,12 +34,11 @@ export function startApp(deviceServices: DeviceServices): RunningApp {
   // Each feature declares in its options type which of these it uses.
   const services = { ...deviceServices, ...coreServices, store };
 
-  const meditationPlayer = {
-    handleCommand() {},
-    getSelectedMixId: async () => DEFAULT_MIX_ID,
-    onPlaybackStatus: () => () => {},
-  };
-  const watchSync = startWatchSync({ ...services, meditationPlayer });
+  const sound = startSound(services);
+  store.set(mixStoreAtom, sound.mixStore);
+  store.set(soundPlayerAtom, sound.soundPlayer);
+
+  const watchSync = startWatchSync({ ...services, meditationPlayer: sound.meditationPlayer });
   store.set(watchSyncAtom, watchSync);
 
   const account = startAccountServices(services);
@@ -62,6 +62,7 @@ export function startApp(deviceServices: DeviceServices): RunningApp {
     loaded: services.database.load(),
     stop: combineSubscriptions(
       stopCoreServices,
+      sound.stop,
       watchSync.stop,
       account.stop,
       healthPermission.stop,

@@ -6,6 +6,7 @@ import { useSessionExpiryRedirect } from "../features/account/hooks/useSessionEx
 import { BadgeReveal } from "../features/badges/components/BadgeReveal";
 import { BadgesScreen } from "../features/badges/screens/BadgesScreen";
 import { HistoryScreen } from "../features/history/screens/HistoryScreen";
+import { SoundsScreen } from "../features/sound/screens/SoundsScreen";
 import { useNotificationNavigation } from "../hooks/useNotificationNavigation";
 import type { TabRoutes } from "../models/routes";
 import { MaterialTabBar } from "./MaterialTabBar";
@@ -38,6 +39,7 @@ export function TabNavigator() {
       >
         <Tab.Screen name="Today" component={TodayScreen} />
         <Tab.Screen name="History" component={HistoryScreen} />
+        <Tab.Screen name="Sounds" component={SoundsScreen} />
         <Tab.Screen name="Badges" component={BadgesScreen} />
       </Tab.Navigator>
       <BadgeReveal />

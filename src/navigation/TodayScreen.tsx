@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Screen } from "../components/Screen";
 import { NextBadgeCard } from "../features/badges/components/NextBadgeCard";
 import { PracticeGoalCard } from "../features/goal/components/PracticeGoalCard";
+import { MeditationCard } from "../features/sound/components/MeditationCard";
 import { BowSummaryCard } from "../features/today/components/BowSummaryCard";
 import { QuarantineBanner } from "../features/today/components/QuarantineBanner";
 import { WatchBanner } from "../features/watch/components/WatchBanner";
@@ -14,6 +15,7 @@ export function TodayScreen() {
       <QuarantineBanner />
       <WatchBanner />
       <BowSummaryCard />
+      <MeditationCard />
       <PracticeGoalCard />
       <NextBadgeCard />
     </Screen>

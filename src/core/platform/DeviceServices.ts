@@ -1,4 +1,5 @@
 import type { Observable } from "../observable";
+import type { AudioOutput } from "./AudioOutput";
 import type { Clock } from "./Clock";
 import type { HealthStore } from "./HealthStore";
 import type { KeyValueStorage } from "./KeyValueStorage";
@@ -12,6 +13,7 @@ import type { WatchBridge } from "./WatchBridge";
 export interface DeviceServices {
   /** No trailing slash. */
   apiBaseUrl: string;
+  audioOutput: AudioOutput;
   clock: Clock;
   generateId(): string;
   /** BCP 47 tags in the user's order of preference. */

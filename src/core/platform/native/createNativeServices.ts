@@ -6,6 +6,7 @@ import type { DeviceServices } from "../DeviceServices";
 import type { ReportError } from "../ReportError";
 import { appAuthSignIn } from "./appAuthSignIn";
 import { getApiBaseUrl } from "./buildSettings";
+import { createAudioOutput } from "./createAudioOutput";
 import { createWatchBridge } from "./createWatchBridge";
 import { observeForeground, observeNetwork } from "./deviceState";
 import { healthStore } from "./healthStore";
@@ -20,6 +21,7 @@ export function createNativeServices(): DeviceServices {
   const storage = createAsyncStorage("hapjang");
   return {
     apiBaseUrl: getApiBaseUrl(),
+    audioOutput: createAudioOutput(),
     clock: systemClock,
     generateId: () => generateUuid(),
     getPreferredLocales: () => getLocales().map(({ languageTag }) => languageTag),
