@@ -1,0 +1,67 @@
+import { setTimeout as sleep } from "node:timers/promises";
+
+import { MAX_VOLUME } from "@hapjang/contracts/limits";
+import { range } from "es-toolkit";
+import { OfflineAudioContext } from "node-web-audio-api";
+
+import {
+  createSoundEngine,
+  type SoundEngine,
+  UPDATE_INTERVAL_SEC,
+} from "../../src/core/audio/soundEngine";
+
+const DEFAULT_SAMPLE_RATE = 48_000;
+/**
+ * node-web-audio-api registers each `suspend` on a worker thread without reporting completion, and
+ * rejects one that arrives after `startRendering`.
+ */
+const SUSPEND_REGISTRATION_DELAY_MS = 400;
+
+export function createOfflineContext(durationSec: number, sampleRate = DEFAULT_SAMPLE_RATE) {
+  return new OfflineAudioContext(2, Math.round(durationSec * sampleRate), sampleRate);
+}
+
+/** Renders `context`, and pauses every `UPDATE_INTERVAL_SEC` of audio time to call `onStep`. */
+export async function renderInSteps(
+  context: OfflineAudioContext,
+  onStep: (elapsedSec: number) => void | Promise<void>,
+): Promise<AudioBuffer> {
+  const stepCount = Math.floor(context.length / context.sampleRate / UPDATE_INTERVAL_SEC);
+  const steps = range(1, stepCount).map(async (index) => {
+    await context.suspend(index * UPDATE_INTERVAL_SEC);
+    try {
+      await onStep(index * UPDATE_INTERVAL_SEC);
+    } finally {
+      await context.resume();
+    }
+  });
+  await sleep(SUSPEND_REGISTRATION_DELAY_MS);
+  const [buffer] = await Promise.all([context.startRendering(), Promise.all(steps)]);
+  return buffer;
+}
+
+interface RenderOptions {
+  durationSec: number;
+  seed: number;
+  sampleRate?: number;
+  setUp(engine: SoundEngine): void;
+  onStep?(engine: SoundEngine, elapsedSec: number): void;
+}
+
+/** Renders the engine at full volume, with the update interval that the phone uses. */
+export function renderEngine({
+  durationSec,
+  seed,
+  sampleRate,
+  setUp,
+  onStep,
+}: RenderOptions): Promise<AudioBuffer> {
+  const context = createOfflineContext(durationSec, sampleRate);
+  const engine = createSoundEngine(context, { seed, volume: MAX_VOLUME });
+  setUp(engine);
+  engine.update();
+  return renderInSteps(context, (elapsedSec) => {
+    onStep?.(engine, elapsedSec);
+    engine.update();
+  });
+}
