@@ -1,0 +1,10 @@
+/** The jade player card, which is the same in both themes. */
+export const playerColors = {
+  gradient: ["#16332E", "#2B6E62"],
+  text: "#FFFFFF",
+  secondaryText: "#D8EDE6",
+  ring: "#8FD3C3",
+  track: "rgba(255, 255, 255, 0.18)",
+  button: "#FFFFFF",
+  onButton: "#16332E",
+};
