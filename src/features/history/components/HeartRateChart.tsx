@@ -1,0 +1,119 @@
+import { secondsInMinute } from "date-fns/constants";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Svg, { G, Line, Path, Rect, Text as SvgText } from "react-native-svg";
+
+import { useLayoutWidth } from "../../../hooks/useLayoutWidth";
+import { fontFamilies } from "../../../theme/fonts";
+import { useAppTheme } from "../../../theme/themes";
+import { formatDuration } from "../services/formatDuration";
+import { buildHeartRateAxis } from "../services/heartRateAxis";
+import { buildHeartRateSegments, type HeartRateSample } from "../services/heartRateSegments";
+
+export const CHART_HEIGHT = 164;
+const PLOT = { left: 32, top: 8, bottom: 140, rightInset: 2 };
+const MIN_HIGHLIGHT_WIDTH = 4;
+
+interface HeartRateChartProps {
+  /** At least one, oldest first. */
+  samples: HeartRateSample[];
+  durationSec: number;
+  /** Minutes to shade, numbered from 1. */
+  highlightedMinutes: number[];
+}
+
+export function HeartRateChart({ samples, durationSec, highlightedMinutes }: HeartRateChartProps) {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const { width, onLayout } = useLayoutWidth();
+  const bpmValues = samples.map((sample) => sample.bpm);
+  const minBpm = Math.min(...bpmValues);
+  const maxBpm = Math.max(...bpmValues);
+  const axis = buildHeartRateAxis(minBpm, maxBpm);
+  const endSec = Math.max(durationSec, samples.at(-1)?.elapsedSec ?? 0, 1);
+  const plotWidth = width - PLOT.left - PLOT.rightInset;
+  const highlightWidth = Math.max((plotWidth * secondsInMinute) / endSec, MIN_HIGHLIGHT_WIDTH);
+  const labelProps = {
+    fill: colors.onSurfaceVariant,
+    fontFamily: fontFamilies.regular,
+    fontSize: 12,
+  };
+
+  const getX = (elapsedSec: number) => PLOT.left + (plotWidth * elapsedSec) / endSec;
+  const getY = (bpm: number) =>
+    PLOT.bottom - ((PLOT.bottom - PLOT.top) * (bpm - axis.min)) / (axis.max - axis.min);
+
+  function renderSegment(segment: HeartRateSample[], index: number) {
+    const xValues = segment.map(({ elapsedSec }) => getX(elapsedSec));
+    // The final `h0` makes a segment of one sample show as a dot.
+    const linePath = `M${segment.map(({ elapsedSec, bpm }) => `${getX(elapsedSec)} ${getY(bpm)}`).join("L")}h0`;
+    return (
+      <G key={index}>
+        <Path
+          d={`${linePath}V${PLOT.bottom}H${xValues[0]}Z`}
+          fill={colors.heartRate}
+          opacity={0.1}
+        />
+        <Path
+          d={linePath}
+          fill="none"
+          stroke={colors.heartRate}
+          strokeWidth={2}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      </G>
+    );
+  }
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t("history.heartRate.chartLabel", { minBpm, maxBpm })}
+      onLayout={onLayout}
+      style={styles.chart}
+    >
+      {width > 0 && (
+        <Svg width={width} height={CHART_HEIGHT}>
+          {highlightedMinutes.map((minute) => (
+            <Rect
+              key={minute}
+              x={getX(minute * secondsInMinute) - highlightWidth}
+              y={0}
+              width={highlightWidth}
+              height={PLOT.bottom}
+              rx={4}
+              fill={colors.primaryContainer}
+            />
+          ))}
+          {axis.ticks.map((bpm) => (
+            <G key={bpm}>
+              <Line
+                x1={PLOT.left}
+                x2={width}
+                y1={getY(bpm)}
+                y2={getY(bpm)}
+                stroke={colors.outlineVariant}
+              />
+              <SvgText {...labelProps} y={getY(bpm) + 4}>
+                {bpm}
+              </SvgText>
+            </G>
+          ))}
+          {buildHeartRateSegments(samples).map(renderSegment)}
+          <SvgText {...labelProps} x={PLOT.left} y={CHART_HEIGHT - 6}>
+            0
+          </SvgText>
+          <SvgText {...labelProps} x={width} y={CHART_HEIGHT - 6} textAnchor="end">
+            {formatDuration(endSec, t)}
+          </SvgText>
+        </Svg>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { height: CHART_HEIGHT },
+});
