@@ -16,7 +16,7 @@ export function StatusLabel({ color, children }: { color: string; children: stri
   return <Text style={[styles.statusLabel, { color }]}>{children}</Text>;
 }
 
-const DIGIT_WIDTH_EM = 0.55;
+const DIGIT_WIDTH_EM = 0.59;
 const SEPARATOR_WIDTH_EM = 0.25;
 /** Newsreader's digits sit this far above the middle of their line. */
 const BASELINE_OFFSET_EM = 0.11;

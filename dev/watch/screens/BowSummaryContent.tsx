@@ -19,11 +19,13 @@ export function BowSummaryContent({
   const savedLabel = endReason === "idle" ? strings.savedAfterRest : strings.saved;
   return (
     <Column>
-      <Column gap={2}>
+      <Column gap={4}>
         <StatusLabel color={watchColors.bowing}>
           {count >= target ? strings.targetReached : savedLabel}
         </StatusLabel>
-        <Figure size={endReason === "limit" ? 62 : 76}>{formatCount(count)}</Figure>
+        <Figure size={endReason === "limit" ? 62 : 76} maxWidth={146}>
+          {formatCount(count)}
+        </Figure>
         <Caption>
           {formatDuration(durationSec)}
           {meanHeartRateBpm !== null && ` · ${strings.heartRate(meanHeartRateBpm)}`}

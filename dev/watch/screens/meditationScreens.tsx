@@ -64,7 +64,11 @@ export function MeditationSummaryScreen({
 }: ScreenProps<"meditationSummary">) {
   const { strings } = use(WatchContext);
   return (
-    <ArcRing size={RING_SIZE} progress={completed ? 1 : 0} tone="meditation">
+    <ArcRing
+      size={RING_SIZE}
+      progress={completed ? 1 : actualSec / 60 / MAX_MEDITATION_MIN}
+      tone="meditation"
+    >
       <Column>
         <Column gap={4}>
           <StatusLabel color={watchColors.meditation}>

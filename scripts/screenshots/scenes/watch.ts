@@ -51,7 +51,7 @@ const STEPS_BY_STATE: Record<string, (text: WatchStrings) => Step[]> = {
     ...holdForCalibration(text),
     "Full bow",
     "Stiff-wrist bow",
-    "Unclear motion",
+    "Full bow",
   ],
   "meditation-setup": (text) => [text.meditate],
   meditation: startMeditating,
