@@ -6,7 +6,7 @@ import { BowProgressRing } from "../../../components/BowProgressRing";
 import { DawnSky } from "../../../components/DawnSky";
 import { dawnColors } from "../../../theme/colors";
 
-const MIN_SKY_HEIGHT = 240;
+const MIN_SKY_HEIGHT = 200;
 const MAX_RING_SIZE = 248;
 
 /** The bead ring over the ridges. It takes the height that the text below it leaves. */

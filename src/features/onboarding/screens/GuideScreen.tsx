@@ -80,7 +80,7 @@ export function GuideScreen({ navigation, route }: ScreenProps<"Guide">) {
 
 const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1 },
-  step: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.md },
+  step: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
   footer: { gap: spacing.md, padding: spacing.md },
   buttons: { flexDirection: "row", gap: spacing.sm },
   button: { flex: 1 },

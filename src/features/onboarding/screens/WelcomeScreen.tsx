@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.lg,
     paddingTop: spacing.xs,
   },
-  tagline: { color: dawnColors.text, fontSize: 18, marginTop: spacing.xxs },
+  tagline: { color: dawnColors.text, fontSize: 17, marginTop: spacing.xxs },
   benefits: { gap: spacing.sm, marginVertical: spacing.lg },
   benefit: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   benefitText: { flex: 1, color: dawnColors.text, fontSize: 15 },

@@ -85,7 +85,7 @@ export function CueRuleDialog({ rule, isNew, onClose }: CueRuleDialogProps) {
         </>
       }
     >
-      <SegmentedControl
+      <SegmentedControl<CueRule["kind"]>
         accessibilityLabel={t("settings.cues.kindLabel")}
         options={cueRuleSchema.shape.kind.options}
         value={kindField.value}

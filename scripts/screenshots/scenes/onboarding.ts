@@ -1,0 +1,35 @@
+import type { WatchStatus } from "../../../src/core/platform/WatchBridge";
+import type { Scene, SceneContext } from "../Scene";
+
+async function openGuideStep({ phone, t }: SceneContext, stepIndex: number) {
+  await phone.getByRole("button", { name: t("onboarding.welcome.begin") }).click();
+  for (let index = 0; index < stepIndex; index += 1) {
+    await phone.getByRole("button", { name: t("onboarding.guide.next"), exact: true }).click();
+  }
+}
+
+function buildPairingScene(name: string, status: WatchStatus): Scene {
+  return {
+    name,
+    sample: "firstUse",
+    async prepare(context) {
+      await openGuideStep(context, 3);
+      await context.page.evaluate(
+        (changes) => window.hapjang.services.watchBridge.setStatus(changes),
+        status,
+      );
+    },
+  };
+}
+
+export const scenes: Scene[] = [
+  { name: "onboarding-welcome", sample: "firstUse" },
+  ...[0, 1, 2].map((stepIndex): Scene => ({
+    name: `onboarding-step-${stepIndex + 1}`,
+    sample: "firstUse",
+    prepare: (context) => openGuideStep(context, stepIndex),
+  })),
+  buildPairingScene("onboarding-watch-unpaired", { isPaired: false, isReachable: false }),
+  buildPairingScene("onboarding-watch-paired", { isPaired: true, isReachable: false }),
+  buildPairingScene("onboarding-watch-connected", { isPaired: true, isReachable: true }),
+];
