@@ -7,11 +7,13 @@ import semiBoldUrl from "pretendard/dist/public/static/Pretendard-SemiBold.otf";
 import { fontFamilies } from "../../src/theme/fonts";
 
 export async function loadFonts(): Promise<void> {
+  // This one is 8 MB, so the browser loads it on first use.
+  document.fonts.add(new FontFace(fontFamilies.koreanSerif, `url(${koreanSerifUrl})`));
+
   const fontFaces = [
     new FontFace(fontFamilies.regular, `url(${regularUrl})`),
     new FontFace(fontFamilies.semiBold, `url(${semiBoldUrl})`, { weight: "600" }),
     new FontFace(fontFamilies.serif, `url(${serifUrl})`),
-    new FontFace(fontFamilies.koreanSerif, `url(${koreanSerifUrl})`),
     new FontFace("MaterialDesignIcons", `url(${iconsUrl})`),
   ];
   fontFaces.forEach((fontFace) => document.fonts.add(fontFace));

@@ -5,7 +5,7 @@ import type { Preview } from "../browser/startPreview";
 import { findAccessibilityProblems } from "./findAccessibilityProblems";
 import type { Scene } from "./Scene";
 
-const ANIMATION_DURATION_MS = 1200;
+const ANIMATION_DURATION_MS = 600;
 const LOCALE_BY_LANGUAGE = { en: "en-US", ko: "ko-KR" };
 const EXPECTED_LOG_PATTERNS = [
   // Chromium logs each failed request itself, and the offline and refusal scenes cause those.
@@ -28,6 +28,7 @@ async function captureVariant(preview: Preview, scene: Scene, variant: (typeof V
     sample: scene.sample,
     storageFault: scene.storageFault,
     colorScheme,
+    reducedMotion: "reduce",
     locale: LOCALE_BY_LANGUAGE[language],
     ...(!scene.getTarget && { viewport: { width, height: scene.height ?? height } }),
   });
@@ -36,6 +37,7 @@ async function captureVariant(preview: Preview, scene: Scene, variant: (typeof V
     await scene.prepare?.(context);
     await device.page.mouse.move(0, 0);
     await sleep(ANIMATION_DURATION_MS);
+    await device.page.evaluate(() => document.fonts.ready);
     const image = await (scene.getTarget?.(context) ?? device.phone).screenshot();
     const accessibilityProblems = scene.getTarget
       ? []

@@ -9,7 +9,7 @@ interface SegmentedControlProps<Value> {
   options: readonly Value[];
   value: Value;
   getLabel(option: Value): string;
-  onChange(option: Value): void;
+  onChange(option: NoInfer<Value>): void;
 }
 
 export function SegmentedControl<Value extends string | number>({

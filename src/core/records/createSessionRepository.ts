@@ -105,8 +105,9 @@ export function createSessionRepository(storage: KeyValueStorage, clock: Clock):
 
     deleteSession: (sessionId) =>
       runExclusive(async () => {
-        await saveEntries([createTombstoneEntry(requireEntry(sessionId))]);
+        // Metrics go first: once the tombstone is stored, the user cannot retry their removal.
         await removeMetrics(storage, sessionId);
+        await saveEntries([createTombstoneEntry(requireEntry(sessionId))]);
       }),
 
     markSynced: (target, sentEntries) =>

@@ -41,16 +41,14 @@ export function createEntryTable(storage: KeyValueStorage) {
   }
 
   function buildRecords(): PracticeRecords {
-    const bowSessions: BowSession[] = [];
-    const meditationSessions: MeditationSession[] = [];
-    const months = [...monthByKey].sort(([firstKey], [secondKey]) =>
-      firstKey < secondKey ? -1 : 1,
-    );
-    for (const [, month] of months) {
-      bowSessions.push(...month.bowSessions);
-      meditationSessions.push(...month.meditationSessions);
-    }
-    return { bowSessions, meditationSessions };
+    const months = [...monthByKey.keys()].sort().flatMap((key) => monthByKey.get(key) ?? []);
+    // `concat` copies whole arrays, which is several times faster than `push` or `flatMap`.
+    return {
+      bowSessions: new Array<BowSession>().concat(...months.map((month) => month.bowSessions)),
+      meditationSessions: new Array<MeditationSession>().concat(
+        ...months.map((month) => month.meditationSessions),
+      ),
+    };
   }
 
   return {
