@@ -4,7 +4,7 @@ import { buildUnclearMotion, buildWalk } from "./interruptions";
 import { type Keyframe, READING_POSE } from "./keyframes";
 import { type SensorOptions, simulateSensor } from "./sensor";
 
-const STANDARD_FORM: BowForm = {
+export const STANDARD_FORM: BowForm = {
   palmPitchDeg: 35,
   palmRollDeg: 70,
   supportPitchDeg: -65,
@@ -18,10 +18,10 @@ const STANDARD_FORM: BowForm = {
 
 const LIMITED_ROTATION_FORM: BowForm = {
   ...STANDARD_FORM,
-  supportPitchDeg: -40,
-  floorPitchDeg: -15,
-  floorRollDeg: 55,
-  lift: { pitchDeg: -5, rollDeg: 65 },
+  supportPitchDeg: -28,
+  floorPitchDeg: -5,
+  floorRollDeg: 38,
+  lift: { pitchDeg: 8, rollDeg: 60 },
 };
 
 const PALM_POSE = getPalmPose(STANDARD_FORM);
@@ -43,7 +43,7 @@ const CLIP_KEYFRAMES = {
 
 export type ClipName = keyof typeof CLIP_KEYFRAMES;
 
-const DEFAULT_SENSOR_OPTIONS: SensorOptions = {
+export const DEFAULT_SENSOR_OPTIONS: SensorOptions = {
   startTimestampMs: 0,
   wrist: "left",
   crownSide: "right",

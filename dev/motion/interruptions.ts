@@ -1,7 +1,8 @@
 import { range } from "es-toolkit";
 
 import { buildExcursion } from "./bows";
-import { HANGING_POSE, type Keyframe, type Pose } from "./keyframes";
+import { HANGING_POSE, type Keyframe, type Pose, READING_POSE } from "./keyframes";
+import type { DrawUniform } from "./random";
 
 const STEP_DURATION_SEC = 0.55;
 
@@ -16,7 +17,7 @@ export function buildWalk(palmPose: Pose, stepCount: number): Keyframe[] {
   return [{ pose: HANGING_POSE, durationSec: 0.8 }, ...steps, { pose: palmPose, durationSec: 0.8 }];
 }
 
-/** Lowers the arm, wipes the forehead with the back of the hand, lowers it and rejoins the palms. */
+/** Lowers the arm, wipes the forehead, lowers the arm again and rejoins the palms. */
 export function buildForeheadWipe(palmPose: Pose, restSec: number): Keyframe[] {
   const wipeStart = { pitchDeg: 50, rollDeg: 25, heightM: 1.55, reachM: 0.15 };
   const wipeEnd = { ...wipeStart, pitchDeg: 35, rollDeg: 45 };
@@ -30,8 +31,32 @@ export function buildForeheadWipe(palmPose: Pose, restSec: number): Keyframe[] {
   ];
 }
 
-/** Reaches down with the palm half turned, as when straightening the cushion. */
+/** Reaches down palm first and grips the cushion to straighten it. */
 export function buildUnclearMotion(palmPose: Pose): Keyframe[] {
-  const reaching = { pitchDeg: -45, rollDeg: 35, heightM: 0.3, reachM: 0.5 };
-  return buildExcursion(palmPose, reaching, 0.9, 1.2);
+  const reaching = { pitchDeg: -55, rollDeg: 15, heightM: 0.5, reachM: 0.45 };
+  const gripping = { ...reaching, pitchDeg: -45, rollDeg: 100 };
+  return [
+    { pose: reaching, durationSec: 0.9 },
+    { pose: reaching, durationSec: 0.5 },
+    ...buildExcursion(palmPose, gripping, 0.7, 0.8),
+  ];
+}
+
+/** Draws one thing that people do between bows. It ends with the palms joined. */
+export function drawInterruption(palmPose: Pose, draw: DrawUniform): Keyframe[] {
+  const hanging = { ...HANGING_POSE, pitchDeg: draw(-88, -70), rollDeg: draw(55, 105) };
+  const reading = { ...READING_POSE, pitchDeg: draw(0, 30), rollDeg: draw(-45, -5) };
+  const interruptions = [
+    buildExcursion(palmPose, hanging, draw(0.7, 1.3), draw(1, 40)),
+    buildExcursion(palmPose, reading, draw(0.5, 1), draw(0.5, 4)),
+    [
+      { pose: hanging, durationSec: 1 },
+      { pose: hanging, durationSec: draw(2, 10) },
+      ...buildExcursion(palmPose, reading, 0.9, draw(1, 4)),
+    ],
+    buildForeheadWipe(palmPose, draw(0.5, 5)),
+    buildWalk(palmPose, Math.round(draw(4, 40))),
+  ];
+  const interruption = interruptions[Math.floor(draw(0, interruptions.length))] ?? [];
+  return [...interruption, { pose: palmPose, durationSec: draw(0.5, 2) }];
 }
