@@ -12,6 +12,7 @@ import { BADGE_RULES } from "./badgeRules";
 import { findNextHolidayDate } from "./holidays";
 
 const PACE_DAY_COUNT = 14;
+const MAX_FORECAST_DAY_COUNT = 3650;
 
 /** Lists the days that set the pace. Days before the first record would understate it. */
 function listRecentStats(dayStats: DayStat[], today: LocalDate): DayStat[] {
@@ -39,12 +40,12 @@ export function forecastBadges(
     switch (metric.kind) {
       case "total": {
         const recentTotal = sumBy(recentStats, metric.measureDay);
-        if (recentTotal === 0) {
+        const remaining = threshold - badge.progress;
+        // Infinity when `recentTotal` is 0.
+        const dayCount = Math.ceil((remaining * recentStats.length) / recentTotal);
+        if (dayCount > MAX_FORECAST_DAY_COUNT) {
           return { ...badge, expectedDate: null };
         }
-        const dayCount = Math.ceil(
-          ((threshold - badge.progress) * recentStats.length) / recentTotal,
-        );
         return { ...badge, expectedDate: getLastDate(dayCount, metric.measureDay(todayStat) > 0) };
       }
       case "streak": {

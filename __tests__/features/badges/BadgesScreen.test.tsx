@@ -1,0 +1,125 @@
+import { BADGE_KEYS } from "@hapjang/contracts/badgeKeys";
+import { act, screen, userEvent } from "@testing-library/react-native";
+
+import { buildBowSession, buildMeditationSession } from "../../../dev/samples/buildSessions";
+import { sharedBadgeStoreAtom } from "../../../src/atoms/badgeAtoms";
+import { settingsStoreAtom } from "../../../src/atoms/preferenceAtoms";
+import { buildDailyBowSessions } from "../../support/buildRecords";
+import { renderApp } from "../../support/renderApp";
+import { createTestServices } from "../../support/startTestApp";
+
+async function openBadges(sessions = [], today = "2027-03-10") {
+  const services = createTestServices();
+  services.clock.setNow(`${today}T09:00:00+09:00`);
+  const app = await renderApp({ services, sessions });
+  await userEvent.press(screen.getByRole("button", { name: /Next badge/ }));
+  return app;
+}
+
+function shareBadges(app, keys) {
+  const sharedBadges = keys.map((key) => ({ key, earnedAt: "2027-03-10T07:00:00+09:00" }));
+  return act(() => app.store.get(sharedBadgeStoreAtom).update(() => sharedBadges));
+}
+
+test("Today shows the next badge with the days to go", async () => {
+  await renderApp({ sessions: buildDailyBowSessions("2027-03-10", 18) });
+
+  expect(screen.getByRole("button", { name: /Next badge/ })).toHaveTextContent(
+    /21-day practice3 days to go/,
+  );
+});
+
+test("Today suggests no streak badge while the streak is hidden", async () => {
+  const app = await renderApp({ sessions: buildDailyBowSessions("2027-03-10", 18) });
+
+  await act(() =>
+    app.store
+      .get(settingsStoreAtom)
+      .update((settings) => ({ ...settings, isStreakVisible: false })),
+  );
+
+  expect(screen.getByRole("button", { name: /Next badge/ })).toHaveTextContent(/Renunciation Day/);
+});
+
+test.each([
+  ["2027-03-10", 18, "18 of 21 days · likely on Saturday"],
+  ["2027-03-10", 20, "20 of 21 days · likely tomorrow"],
+  ["2027-03-09", 20, "20 of 21 days · likely today"],
+])("describes a streak through %s of %i days as '%s'", async (endDate, dayCount, expectedText) => {
+  await openBadges(buildDailyBowSessions(endDate, dayCount));
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test.each([
+  "First bow, earned Mar 10, 2027",
+  "First 108, locked. Best: 84",
+  "1,080 bows, locked. 996 to go",
+  "1,080 minutes, locked. 1,070 min to go",
+  "Buddha’s Birthday, locked. On May 13",
+  "Dawn practice, locked. Not yet",
+])("labels a tile '%s'", async (expectedLabel) => {
+  await openBadges([buildBowSession({ count: 84 }), buildMeditationSession({ actualSec: 630 })]);
+
+  expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+});
+
+test("shows a holiday without a date beyond the lunar table", async () => {
+  await openBadges([], "2060-03-10");
+
+  expect(screen.getByLabelText("Chuseok, locked. Not yet")).toBeOnTheScreen();
+});
+
+test("revokes First 108 when its session is edited to 50", async () => {
+  const session = buildBowSession({ count: 108 });
+  const app = await openBadges([session]);
+
+  await act(() => app.sessionRepository.updateBowCount(session.id, 50));
+
+  expect(screen.getByLabelText("First 108, locked. Best: 50")).toBeOnTheScreen();
+});
+
+test("says so when every badge is earned", async () => {
+  const app = await openBadges();
+
+  await shareBadges(app, BADGE_KEYS);
+
+  expect(screen.getByText("Every badge is yours")).toBeOnTheScreen();
+});
+
+describe("the detail sheet", () => {
+  test("says how a badge is earned and how far along it is", async () => {
+    await openBadges([buildBowSession()]);
+
+    await userEvent.press(screen.getByLabelText(/^3,000 bows, locked/));
+
+    expect(screen.getByText("Make 3,000 bows in all.")).toBeOnTheScreen();
+    expect(screen.getByText("108 of 3,000 bows · likely on Apr 6")).toBeOnTheScreen();
+  });
+
+  test("opens the session that earned the badge", async () => {
+    await openBadges([buildBowSession()]);
+    await userEvent.press(screen.getByLabelText(/^First 108, earned/));
+
+    await userEvent.press(screen.getByRole("button", { name: "View session" }));
+
+    expect(await screen.findByText("Bow session")).toBeOnTheScreen();
+  });
+
+  test("explains that a shared badge stays", async () => {
+    await shareBadges(await openBadges([buildBowSession()]), ["first-108"]);
+
+    await userEvent.press(screen.getByLabelText(/^First 108, earned/));
+
+    expect(screen.getByText(/it stays yours/)).toBeOnTheScreen();
+  });
+
+  test("closes with its button", async () => {
+    await openBadges();
+    await userEvent.press(screen.getByRole("button", { name: /Next up/ }));
+
+    await userEvent.press(screen.getByRole("button", { name: "Close" }));
+
+    expect(screen.queryByText("How it is earned")).toBeNull();
+  });
+});

@@ -1,0 +1,89 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StatusBar, StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { SafeAreaView } from "react-native-safe-area-context";
+
+import { dawnColors } from "../theme/colors";
+import { spacing } from "../theme/spacing";
+import { AppButton } from "./AppButton";
+import { DawnSky } from "./DawnSky";
+import { MedalHalo } from "./MedalHalo";
+import { ModalOverlay } from "./ModalOverlay";
+
+const RIDGE_HEIGHT = 88;
+
+interface MedalCelebrationProps {
+  /** The short line above `title`. */
+  overline: string;
+  title: string;
+  message: string;
+  onDismiss(): void;
+  /** The medals. */
+  children: ReactNode;
+}
+
+/** A full-screen celebration on the dawn sky, open while it is mounted. */
+export function MedalCelebration({
+  overline,
+  title,
+  message,
+  onDismiss,
+  children,
+}: MedalCelebrationProps) {
+  const { t } = useTranslation();
+  return (
+    <ModalOverlay
+      accessibilityLabel={overline}
+      backgroundColor={dawnColors.nearRidge}
+      onDismiss={onDismiss}
+    >
+      <StatusBar barStyle="light-content" />
+      <SafeAreaView style={styles.fill}>
+        <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+          <View style={styles.sky}>
+            <DawnSky ridgeHeight={RIDGE_HEIGHT} groundHeight={spacing.xxs} />
+            <MedalHalo>{children}</MedalHalo>
+          </View>
+          <View style={styles.texts}>
+            <Text variant="titleSmall" style={styles.overline}>
+              {overline}
+            </Text>
+            <Text role="heading" variant="titleLarge" style={styles.title}>
+              {title}
+            </Text>
+            <Text variant="bodyLarge" style={styles.message}>
+              {message}
+            </Text>
+          </View>
+        </ScrollView>
+        <AppButton
+          mode="contained"
+          buttonColor={dawnColors.gold}
+          textColor={dawnColors.onGold}
+          onPress={onDismiss}
+          style={styles.button}
+        >
+          {t("common.continue")}
+        </AppButton>
+      </SafeAreaView>
+    </ModalOverlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { flexGrow: 1 },
+  sky: {
+    flexGrow: 1,
+    justifyContent: "center",
+    padding: spacing.lg,
+    paddingBottom: RIDGE_HEIGHT,
+    overflow: "hidden",
+  },
+  texts: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  overline: { color: dawnColors.gold, textAlign: "center" },
+  title: { color: dawnColors.text, fontSize: 28, lineHeight: 36, textAlign: "center" },
+  message: { color: dawnColors.secondaryText, textAlign: "center" },
+  button: { margin: spacing.lg },
+});

@@ -1,0 +1,54 @@
+import { type ReactNode, useEffect } from "react";
+import { BackHandler, StyleSheet } from "react-native";
+import { Portal } from "react-native-paper";
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+
+interface ModalOverlayProps {
+  accessibilityLabel: string;
+  backgroundColor: string;
+  /** Called for Android's back button and VoiceOver's escape gesture. */
+  onDismiss(): void;
+  children: ReactNode;
+}
+
+function OverlayContent({
+  accessibilityLabel,
+  backgroundColor,
+  onDismiss,
+  children,
+}: ModalOverlayProps) {
+  const opacity = useSharedValue(0);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  useEffect(() => opacity.set(withTiming(1)), [opacity]);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      onDismiss();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onDismiss]);
+
+  return (
+    <Animated.View
+      role="dialog"
+      aria-modal
+      aria-live="polite"
+      aria-label={accessibilityLabel}
+      onAccessibilityEscape={onDismiss}
+      style={[StyleSheet.absoluteFill, { backgroundColor }, fadeStyle]}
+    >
+      {children}
+    </Animated.View>
+  );
+}
+
+/** Covers the whole window, safe areas included, while it is mounted. */
+export function ModalOverlay(props: ModalOverlayProps) {
+  return (
+    <Portal>
+      <OverlayContent {...props} />
+    </Portal>
+  );
+}

@@ -1,0 +1,67 @@
+import { useIsFocused } from "@react-navigation/native";
+import { union } from "es-toolkit/array";
+import { useAtomValue, useSetAtom } from "jotai";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import {
+  dismissedBadgeKeysAtom,
+  revealedBadgeStoreAtom,
+  unrevealedBadgeKeysAtom,
+} from "../../../atoms/badgeAtoms";
+import { BadgeIcon } from "../../../components/BadgeIcon";
+import { MedalCelebration } from "../../../components/MedalCelebration";
+import { useTrySave } from "../../../hooks/useTrySave";
+import { spacing } from "../../../theme/spacing";
+
+const GRID_WIDTH = 272;
+const MAX_MEDAL_SIZE = 176;
+
+/** Reveals all new badges together. It waits for its screen's focus, so it interrupts no form. */
+export function BadgeReveal() {
+  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const trySave = useTrySave();
+  const revealedBadgeStore = useAtomValue(revealedBadgeStoreAtom);
+  const setDismissedKeys = useSetAtom(dismissedBadgeKeysAtom);
+  const newKeys = useAtomValue(unrevealedBadgeKeysAtom);
+  const [firstKey] = newKeys;
+  if (!firstKey || !isFocused) {
+    return null;
+  }
+
+  function dismissReveal() {
+    setDismissedKeys((keys) => union(keys, newKeys));
+    void trySave(revealedBadgeStore.update((keys) => union(keys, newKeys)));
+  }
+
+  const names = newKeys.map((key) => t(`badges.names.${key}`)).join(" · ");
+  const isSingle = newKeys.length === 1;
+  const columnCount = Math.ceil(Math.sqrt(newKeys.length));
+  const medalSize = Math.min(MAX_MEDAL_SIZE, Math.floor(GRID_WIDTH / columnCount) - spacing.xs);
+
+  return (
+    <MedalCelebration
+      overline={t("badges.reveal.heading", { count: newKeys.length })}
+      title={isSingle ? names : t("badges.reveal.severalTitle")}
+      message={isSingle ? t(`badges.meanings.${firstKey}`) : names}
+      onDismiss={dismissReveal}
+    >
+      <View style={styles.grid}>
+        {newKeys.map((key) => (
+          <BadgeIcon key={key} badgeKey={key} size={medalSize} />
+        ))}
+      </View>
+    </MedalCelebration>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {
+    width: GRID_WIDTH,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    gap: spacing.xs,
+  },
+});

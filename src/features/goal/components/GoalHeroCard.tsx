@@ -1,0 +1,85 @@
+import { clamp } from "es-toolkit/math";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+
+import { DawnCard } from "../../../components/DawnCard";
+import { Medal } from "../../../components/Medal";
+import { useLayoutWidth } from "../../../hooks/useLayoutWidth";
+import { dawnColors } from "../../../theme/colors";
+import { spacing } from "../../../theme/spacing";
+import { useGoalTexts } from "../hooks/useGoalTexts";
+import type { GoalProgress } from "../services/goalProgress";
+import { GoalBeadRing } from "./GoalBeadRing";
+
+const MIN_RING_WIDTH = 272;
+const MAX_RING_WIDTH = 328;
+const MAX_FONT_SCALE = 1.15;
+
+export function GoalHeroCard({ progress }: { progress: GoalProgress }) {
+  const { t } = useTranslation();
+  const { width, onLayout } = useLayoutWidth();
+  const { statusText, termsText, metDaysText, dateRangeText } = useGoalTexts(progress);
+  const { goal, status, dayNumber, metDayCount } = progress;
+  const figure = { upcoming: 1 - dayNumber, active: dayNumber, ended: metDayCount };
+
+  return (
+    <DawnCard groundHeight={64} style={styles.card}>
+      <View
+        accessible
+        role="img"
+        aria-label={`${statusText}, ${metDaysText}`}
+        onLayout={onLayout}
+        style={styles.ring}
+      >
+        <GoalBeadRing
+          dayCount={goal.dayCount}
+          days={progress.days}
+          width={clamp(width, MIN_RING_WIDTH, MAX_RING_WIDTH)}
+        >
+          <Text
+            variant="titleMedium"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.overline}
+          >
+            {status === "completed" || status === "ended"
+              ? statusText
+              : t(`goal.hero.above.${status}`)}
+          </Text>
+          {status === "completed" ? (
+            <Medal category="milestone" face={{ icon: "hands-pray" }} size={112} />
+          ) : (
+            <>
+              <Text
+                variant="displayLarge"
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                style={styles.figure}
+              >
+                {figure[status]}
+              </Text>
+              <Text variant="bodyLarge" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.text}>
+                {t(`goal.hero.below.${status}`, { count: figure[status], dayCount: goal.dayCount })}
+              </Text>
+            </>
+          )}
+        </GoalBeadRing>
+      </View>
+      <Text variant="titleMedium" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.text}>
+        {termsText}
+      </Text>
+      <Text variant="bodySmall" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.dates}>
+        {dateRangeText}
+      </Text>
+    </DawnCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.xs, paddingBottom: spacing.md },
+  ring: { alignItems: "center", marginBottom: spacing.md },
+  overline: { color: dawnColors.gold, marginBottom: spacing.xs },
+  // Newsreader's figures sit high in their line.
+  figure: { color: dawnColors.text, marginBottom: -spacing.sm },
+  text: { color: dawnColors.text, textAlign: "center" },
+  dates: { color: dawnColors.secondaryText, marginTop: 2, textAlign: "center" },
+});
