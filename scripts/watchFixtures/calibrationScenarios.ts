@@ -15,12 +15,15 @@ export const CALIBRATION_SCENARIOS: Scenarios = {
     playClips(watch, "joinPalms", "limitedRotationBow");
     watch.pressButtons("pause", "finish");
   },
-  "calibration-failed"(watch) {
+  "calibration-timeout"(watch) {
     calibrateWith(watch);
     while (watch.getView().isMotionNeeded) {
       playClips(watch, "walking");
     }
     watch.pressButtons("calibrate", "back");
+  },
+  "calibration-unlike-bows"(watch) {
+    calibrateWith(watch, "fullBow", "limitedRotationBow", "fullBow");
   },
   "calibration-restart"(watch) {
     calibrateWith(watch, "fullBow");

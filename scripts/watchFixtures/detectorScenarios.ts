@@ -1,6 +1,8 @@
 import { kebabCase } from "es-toolkit";
 
-import { generateClips } from "../../dev/motion/clips";
+import { DEFAULT_SENSOR_OPTIONS, generateClips, STANDARD_FORM } from "../../dev/motion/clips";
+import { buildExcursion, getPalmPose } from "../../dev/motion/bows";
+import { simulateSensor } from "../../dev/motion/sensor";
 import { generateBowSet, generateCalibration } from "../../dev/motion/sets";
 import { BOW_STYLES, type BowStyle, createSubject } from "../../dev/motion/subjects";
 import { CoreDriver } from "../../dev/watch/CoreDriver";
@@ -64,6 +66,17 @@ export const DETECTOR_SCENARIOS: Scenarios = {
       (watch: CoreDriver) => playSet(watch, style),
     ]),
   ),
+  "detector-reference-and-duration"(watch) {
+    const palmPose = getPalmPose(STANDARD_FORM);
+    const restingPose = { ...palmPose, pitchDeg: 5, rollDeg: 25 };
+    const floorPose = { ...palmPose, pitchDeg: -50, rollDeg: 0 };
+    const palmHold = { pose: palmPose, durationSec: 2 };
+    const drops = [1.2, 2, 17].flatMap((durationSec) => [...buildExcursion(palmPose, floorPose, 0.4, durationSec - 0.8), palmHold]);
+    const keyframes = [{ pose: restingPose, durationSec: 2 }, palmHold, palmHold, ...drops];
+    const options = { ...DEFAULT_SENSOR_OPTIONS, sampleRateHz: 25 };
+    watch.pressButtons("bow", "start");
+    playTrace(watch, "referenceAndDuration", [...simulateSensor(restingPose, keyframes, options)]);
+  },
   "detector-sensor-faults"(watch) {
     const samples = generateClips(["joinPalms", "fullBow", "fullBow", "fullBow"], {
       sampleRateHz: 25,
