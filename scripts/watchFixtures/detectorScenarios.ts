@@ -1,7 +1,7 @@
 import { kebabCase } from "es-toolkit";
 
-import { DEFAULT_SENSOR_OPTIONS, generateClips, STANDARD_FORM } from "../../dev/motion/clips";
 import { buildExcursion, getPalmPose } from "../../dev/motion/bows";
+import { DEFAULT_SENSOR_OPTIONS, generateClips, STANDARD_FORM } from "../../dev/motion/clips";
 import { simulateSensor } from "../../dev/motion/sensor";
 import { generateBowSet, generateCalibration } from "../../dev/motion/sets";
 import { BOW_STYLES, type BowStyle, createSubject } from "../../dev/motion/subjects";
@@ -71,7 +71,10 @@ export const DETECTOR_SCENARIOS: Scenarios = {
     const restingPose = { ...palmPose, pitchDeg: 5, rollDeg: 25 };
     const floorPose = { ...palmPose, pitchDeg: -50, rollDeg: 0 };
     const palmHold = { pose: palmPose, durationSec: 2 };
-    const drops = [1.2, 2, 17].flatMap((durationSec) => [...buildExcursion(palmPose, floorPose, 0.4, durationSec - 0.8), palmHold]);
+    const drops = [1.2, 2, 17].flatMap((durationSec) => [
+      ...buildExcursion(palmPose, floorPose, 0.4, durationSec - 0.8),
+      palmHold,
+    ]);
     const keyframes = [{ pose: restingPose, durationSec: 2 }, palmHold, palmHold, ...drops];
     const options = { ...DEFAULT_SENSOR_OPTIONS, sampleRateHz: 25 };
     watch.pressButtons("bow", "start");
