@@ -10,8 +10,9 @@ const LOCALE_BY_LANGUAGE = { en: "en-US", ko: "ko-KR" };
 const EXPECTED_LOG_PATTERNS = [
   // Chromium logs each failed request itself, and the offline and refusal scenes cause those.
   /^(Failed to load resource|WebSocket connection to)/,
-  // react-native-web warns about props that Paper passes and that a phone supports.
+  // react-native-web warns about APIs that only a phone supports.
   /^(Animated: `useNativeDriver` is not supported|props.pointerEvents is deprecated)/,
+  /^BackHandler is not supported on web/,
 ];
 
 /** Every pair of theme, language and width occurs once. */

@@ -10,6 +10,8 @@ const DATE_STYLES = {
   full: { weekday: "long", year: "numeric", month: "long", day: "numeric" },
   /** Dec 31, 2026 */
   yearMonthDay: { year: "numeric", month: "short", day: "numeric" },
+  /** Dec 31, 2026, and in Korean the shorter 2026. 12. 31. */
+  compact: { dateStyle: "medium" },
   /** Dec 31 */
   monthDay: { month: "short", day: "numeric" },
   /** December 2026 */
