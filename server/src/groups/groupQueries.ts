@@ -7,31 +7,34 @@ import { GROUP_COLUMNS, MEMBERS_TODAY, TOTAL_COLUMNS } from "./sqlFragments";
 
 export type GroupRow = Omit<Group, "openedAt"> & { series: string };
 
+function getGroupRow<Row>([row]: Row[], groupId: string): Row {
+  if (!row) {
+    throw new HttpError("not_found", `No group has the id ${groupId}`);
+  }
+  return row;
+}
+
 export async function getGroup(database: Database, groupId: string): Promise<GroupRow> {
   const { rows } = await database.query<GroupRow>(
     `SELECT ${GROUP_COLUMNS}, series FROM groups WHERE id = $1`,
     [groupId],
   );
-  const [group] = rows;
-  if (!group) {
-    throw new HttpError("not_found", `No group has the id ${groupId}`);
-  }
-  return group;
+  return getGroupRow(rows, groupId);
 }
 
-export async function listGroupTotals(
+export async function getGroupTotals(
   database: Database,
-  groupIds: string[],
+  groupId: string,
   now: Date,
-): Promise<GroupEvent<"group:progress">[]> {
+): Promise<GroupEvent<"group:progress">> {
   const { rows } = await database.query<GroupEvent<"group:progress">>({
-    name: "list-group-totals",
+    name: "get-group-totals",
     text: `SELECT id AS "groupId", "memberCount", "dailyTarget", "togetherDays", totals.*
-           FROM (SELECT ${GROUP_COLUMNS} FROM groups WHERE id = ANY ($2)) AS groups,
+           FROM (SELECT ${GROUP_COLUMNS} FROM groups WHERE id = $2) AS groups,
              LATERAL (SELECT ${TOTAL_COLUMNS} FROM (${MEMBERS_TODAY}) AS members) AS totals`,
-    values: [now, groupIds],
+    values: [now, groupId],
   });
-  return rows;
+  return getGroupRow(rows, groupId);
 }
 
 /** Serialises the joins of one series, across instances, until the transaction ends. */

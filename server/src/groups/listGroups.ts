@@ -7,11 +7,14 @@ import { GROUP_COLUMNS, MEMBERS_TODAY, MY_SHARE_COLUMN, TOTAL_COLUMNS } from "./
 /** Every series, in the order of the list. */
 const SERIES_ARRAY = `'{daily-any,silent,${BADGE_KEYS.join(",")}}'::text[]`;
 
+/** A subquery hides the value from the planner, which would otherwise plan again for each uid. */
+const READER_UID = "(SELECT $2::uuid)";
+
 const LIST_GROUPS_SQL = `
   WITH own_groups AS (
     SELECT groups.*, is_muted, join_order
     FROM memberships JOIN groups ON groups.id = group_id
-    WHERE uid = $2
+    WHERE uid = ${READER_UID}
   ), other_series AS (
     -- An open series always has a group with room, so a NULL id means that it has not opened.
     SELECT all_series.*, first_with_room.*
@@ -43,9 +46,9 @@ const LIST_GROUPS_SQL = `
   SELECT (SELECT coalesce(json_agg(joined), '[]') FROM joined) AS joined,
          (SELECT coalesce(json_agg(joinable), '[]') FROM joinable) AS joinable,
          (SELECT coalesce(json_agg(gathering), '[]') FROM gathering) AS gathering,
-         to_json(ARRAY(SELECT badge_key FROM badge_holders WHERE uid = $2)) AS "heldBadgeKeys",
+         to_json(ARRAY(SELECT badge_key FROM badge_holders WHERE uid = ${READER_UID})) AS "heldBadgeKeys",
          EXISTS (
-           SELECT FROM accounts WHERE uid = $2 AND rules_accepted_at IS NOT NULL
+           SELECT FROM accounts WHERE uid = ${READER_UID} AND rules_accepted_at IS NOT NULL
          ) AS "hasAcceptedRules"`;
 
 /** Returns the list as the account `uid` sees it, or the public list when `uid` is `null`. */

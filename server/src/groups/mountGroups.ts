@@ -25,7 +25,7 @@ interface MountedGroups {
 /** Attaches Socket.IO to `httpServer`, starts the inactivity check and returns the routes. */
 export function mountGroups(serverContext: ServerContext, httpServer: http.Server): MountedGroups {
   const { accountEvents, logger } = serverContext;
-  const socketServer = createSocketServer(serverContext);
+  const { socketServer, waitForListener } = createSocketServer(serverContext);
   const context = { ...serverContext, socketServer };
   acceptConnections(context, httpServer);
 
@@ -59,6 +59,7 @@ export function mountGroups(serverContext: ServerContext, httpServer: http.Serve
     async close() {
       clearInterval(inactivityTimer);
       await inactivityCheck;
+      await waitForListener();
       await socketServer.close();
     },
   };

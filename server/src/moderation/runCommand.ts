@@ -28,11 +28,12 @@ async function runAction(
 ): Promise<string> {
   const report = await getReport(context.pool, reportId);
   // It accepts no connections. Its adapter passes the events to the running servers.
-  const socketServer = createSocketServer(context);
+  const { socketServer, waitForListener } = createSocketServer(context);
   try {
     const closedIds = await applyAction({ ...context, socketServer }, actionName, report);
     return `Applied ${actionName} to report ${reportId}. Closed: ${closedIds.join(", ") || "none"}.`;
   } finally {
+    await waitForListener();
     await socketServer.of("/").adapter.close();
     // Socket.IO returns no promise for an event, and `pool.end` drops the queries still queued.
     while (context.pool.waitingCount > 0) {

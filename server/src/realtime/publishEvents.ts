@@ -3,7 +3,7 @@ import type { MemberIdentity } from "@hapjang/contracts/api/members";
 import type { Note } from "@hapjang/contracts/api/notes";
 
 import type { GroupContext } from "../groups/groupContext";
-import { getGroup, listGroupTotals } from "../groups/groupQueries";
+import { getGroup, getGroupTotals } from "../groups/groupQueries";
 import type { MembershipKey } from "../groups/membershipQueries";
 import { listAlertExceptions } from "./queries";
 import { getAccountRoom, getGroupRoom } from "./rooms";
@@ -70,11 +70,9 @@ export function publishTotals(
 ): Promise<void> {
   const { pool, clock, socketServer } = context;
   return logFailure(context, async () => {
-    for (const totals of await listGroupTotals(pool, groupIds, clock.now())) {
-      socketServer
-        .to(getGroupRoom(totals.groupId))
-        .except(excludedRooms)
-        .emit("group:progress", totals);
+    for (const groupId of groupIds) {
+      const totals = await getGroupTotals(pool, groupId, clock.now());
+      socketServer.to(getGroupRoom(groupId)).except(excludedRooms).emit("group:progress", totals);
     }
   });
 }

@@ -1,0 +1,56 @@
+import { randomUUID } from "node:crypto";
+
+import { createMember, setUpServerPerTest } from "../../support/groupServer";
+
+const server = setUpServerPerTest();
+
+let author;
+let reader;
+beforeEach(async () => {
+  author = await createMember(server, { nickname: "Pine Wind" });
+  reader = await createMember(server);
+  await author.postNote();
+});
+
+test("hides a blocked member's notes immediately and marks the member", async () => {
+  await reader.blockMember(author);
+
+  expect(await reader.getGroup()).toMatchObject({
+    notes: [],
+    members: [{ uid: author.uid, isBlocked: true }, { isBlocked: false }],
+  });
+});
+
+test("changes nothing that the blocked member sees", async () => {
+  await reader.postNote();
+  const groupBefore = await author.getGroup();
+
+  await reader.blockMember(author);
+
+  expect(await author.getGroup()).toEqual(groupBefore);
+});
+
+test("lists a member who was blocked twice once", async () => {
+  await reader.blockMember(author);
+  await reader.blockMember(author);
+
+  const { body } = await reader.sendRequest("GET", "/blocks");
+
+  expect(body.blockedMembers).toEqual([{ uid: author.uid, nickname: "Pine Wind" }]);
+});
+
+test("shows the notes again after unblocking", async () => {
+  await reader.blockMember(author);
+
+  await reader.sendRequest("DELETE", `/blocks/${author.uid}`);
+
+  expect((await reader.getGroup()).notes).toHaveLength(1);
+});
+
+test("refuses the user's own uid", async () => {
+  expect((await reader.blockMember(reader)).status).toBe(400);
+});
+
+test("answers 404 for an unknown uid", async () => {
+  expect((await reader.blockMember({ uid: randomUUID() })).status).toBe(404);
+});
