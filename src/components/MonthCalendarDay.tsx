@@ -9,8 +9,8 @@ import { MIN_TOUCH_SIZE } from "../theme/spacing";
 import { useAppTheme } from "../theme/themes";
 
 export const DAY_HEIGHT = MIN_TOUCH_SIZE;
-const RING_SIZE = 41;
-const CIRCLE_SIZE = 34;
+const RING_SIZE = 39;
+const CIRCLE_SIZE = 33;
 const DOT_SIZE = 5;
 
 export interface DayMark {
@@ -58,7 +58,6 @@ export function MonthCalendarDay({
   return (
     <Pressable
       role="button"
-      aria-label={compact(labels).join(", ")}
       accessibilityState={{ selected: isSelected }}
       disabled={isDisabled || !isFocusable}
       onPress={onPress}
@@ -72,6 +71,7 @@ export function MonthCalendarDay({
           ]}
         >
           <Text
+            aria-label={compact(labels).join(", ")}
             variant={isToday ? "labelLarge" : "bodyMedium"}
             maxFontSizeMultiplier={1.4}
             style={{ color: mark?.textColor ?? defaultTextColor }}

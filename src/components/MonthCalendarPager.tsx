@@ -32,9 +32,11 @@ interface PageProps {
 }
 
 function Page({ monthIndex, scrollPosition, width, isCurrent, children }: PageProps) {
-  const offsetStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: (monthIndex - scrollPosition.get()) * width }],
-  }));
+  const offsetStyle = useAnimatedStyle(() => {
+    const pageOffset = monthIndex - scrollPosition.get();
+    // An off-screen page is kept on the left, where a focus change cannot scroll it into view.
+    return { transform: [{ translateX: (pageOffset < 1 ? pageOffset : -1) * width }] };
+  });
   return (
     <Animated.View aria-hidden={!isCurrent} style={[StyleSheet.absoluteFill, offsetStyle]}>
       {children}

@@ -54,7 +54,7 @@ export function CountEditor({ session }: { session: BowSession }) {
         borderless
         role="button"
         aria-live="polite"
-        aria-label={`${t("common.bowCount", { count })}, ${t("history.bow.editCount")}`}
+        accessibilityHint={t("history.bow.editCount")}
         onPress={() => setIsDialogOpen(true)}
         style={styles.countButton}
       >

@@ -5,6 +5,7 @@ import { badgesAtom } from "../../../atoms/badgeAtoms";
 import { BadgeIcon } from "../../../components/BadgeIcon";
 import { ListCard } from "../../../components/ListCard";
 import { ListRow } from "../../../components/ListRow";
+import { SectionHeading } from "../../../components/SectionHeading";
 
 export function EarnedBadges({ sessionId }: { sessionId: string }) {
   const { t } = useTranslation();
@@ -13,15 +14,18 @@ export function EarnedBadges({ sessionId }: { sessionId: string }) {
     return null;
   }
   return (
-    <ListCard>
-      {badges.map(({ key }) => (
-        <ListRow
-          key={key}
-          leading={<BadgeIcon badgeKey={key} size={48} />}
-          title={t(`badges.names.${key}`)}
-          description={t("history.detail.badgeEarned")}
-        />
-      ))}
-    </ListCard>
+    <>
+      <SectionHeading>{t("history.detail.badgeEarned")}</SectionHeading>
+      <ListCard>
+        {badges.map(({ key }) => (
+          <ListRow
+            key={key}
+            leading={<BadgeIcon badgeKey={key} size={48} />}
+            title={t(`badges.names.${key}`)}
+            description={t(`badges.rules.${key}`)}
+          />
+        ))}
+      </ListCard>
+    </>
   );
 }

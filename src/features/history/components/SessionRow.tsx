@@ -13,6 +13,11 @@ const APPEARANCE_BY_KIND = {
   meditation: { icon: "meditation", tone: "meditation" },
 } as const;
 
+/** Uses no-break spaces, so that a line wraps only between phrases. */
+function joinPhrases(phrases: string[]): string {
+  return phrases.map((phrase) => phrase.replaceAll(" ", "\u00A0")).join("\u00A0· ");
+}
+
 interface SessionRowProps {
   session: PracticeSession;
   /** The day under which the row is listed. */
@@ -33,7 +38,7 @@ export function SessionRow({ session, date }: SessionRowProps) {
     <ListRow
       {...APPEARANCE_BY_KIND[session.kind]}
       title={title}
-      description={[startText, ...details].join(" · ")}
+      description={joinPhrases([startText, ...details])}
       onPress={() => navigation.navigate("SessionDetail", { sessionId: session.id })}
     />
   );

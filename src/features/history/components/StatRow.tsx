@@ -33,9 +33,9 @@ export function StatRow({ stats, valueColor, labelColor }: StatRowProps) {
           accessible
           role="group"
           aria-label={`${value}${unit ?? ""} ${label}`}
-          style={styles.stat}
+          style={[styles.stat, !isCompact && styles.equalWidth]}
         >
-          <Text variant={isCompact ? "headlineMedium" : "headlineLarge"} style={valueStyle}>
+          <Text variant="headlineLarge" style={[valueStyle, isCompact && styles.compactValue]}>
             {value}
             {unit !== undefined && <Text variant="bodyLarge" style={valueStyle}>{` ${unit}`}</Text>}
           </Text>
@@ -50,5 +50,7 @@ export function StatRow({ stats, valueColor, labelColor }: StatRowProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs },
-  stat: { flexGrow: 1, minWidth: "24%", alignItems: "center" },
+  stat: { flexGrow: 1, alignItems: "center" },
+  equalWidth: { minWidth: "30%" },
+  compactValue: { fontSize: 23, lineHeight: 30 },
 });

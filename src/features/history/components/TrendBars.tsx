@@ -1,4 +1,5 @@
 import { clamp } from "es-toolkit/math";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector, useTapGesture } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
@@ -7,33 +8,25 @@ import { SecondaryText } from "../../../components/SecondaryText";
 import { useAnimatedProgress } from "../../../hooks/useAnimatedProgress";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { useLayoutWidth } from "../../../hooks/useLayoutWidth";
-import { spacing } from "../../../theme/spacing";
+import { cornerRadius, spacing } from "../../../theme/spacing";
 import { useAppTheme } from "../../../theme/themes";
 
-const MIN_BAR_HEIGHT = 2;
+const MIN_BAR_HEIGHT = 3;
 
-function Bar({
-  fraction,
-  color,
-  isSelected,
-}: {
+interface BarProps {
   fraction: number;
   color: string;
   isSelected: boolean;
-}) {
+}
+
+function Bar({ fraction, color, isSelected }: BarProps) {
+  const { colors } = useAppTheme();
   const animatedFraction = useAnimatedProgress(fraction);
   const heightStyle = useAnimatedStyle(() => ({ height: `${animatedFraction.get() * 100}%` }));
+  const backgroundColor = fraction > 0 ? color : colors.outlineVariant;
   return (
-    <View style={styles.column}>
-      <Animated.View
-        style={[
-          styles.bar,
-          { backgroundColor: color },
-          fraction > 0 && styles.nonEmptyBar,
-          !isSelected && styles.unselectedBar,
-          heightStyle,
-        ]}
-      />
+    <View style={[styles.column, isSelected && { backgroundColor: colors.primaryContainer }]}>
+      <Animated.View style={[styles.bar, { backgroundColor }, heightStyle]} />
     </View>
   );
 }
@@ -49,7 +42,7 @@ interface TrendBarsProps {
 
 /** A bar chart. Its bars are narrower than a finger, so the whole plot is one tap target. */
 export function TrendBars({ title, bars, selectedIndex, color, height, onSelect }: TrendBarsProps) {
-  const { colors } = useAppTheme();
+  const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { width, onLayout } = useLayoutWidth();
   const maxValue = Math.max(...bars.map((bar) => bar.value));
@@ -70,14 +63,13 @@ export function TrendBars({ title, bars, selectedIndex, color, height, onSelect 
       <View style={styles.header}>
         <SecondaryText variant="labelMedium">{title}</SecondaryText>
         {maxValue > 0 && (
-          <SecondaryText variant="labelSmall">{formatNumber(maxValue)}</SecondaryText>
+          <SecondaryText variant="labelSmall">
+            {t("history.trends.highest", { value: maxValue })}
+          </SecondaryText>
         )}
       </View>
       <GestureDetector gesture={tapGesture}>
-        <View
-          onLayout={onLayout}
-          style={[styles.plot, { height, borderColor: colors.outlineVariant }]}
-        >
+        <View onLayout={onLayout} style={[styles.plot, { height }]}>
           {bars.map(({ value }, index) => (
             <Bar
               key={index}
@@ -95,9 +87,13 @@ export function TrendBars({ title, bars, selectedIndex, color, height, onSelect 
 const styles = StyleSheet.create({
   chart: { gap: spacing.xxs },
   header: { flexDirection: "row", justifyContent: "space-between" },
-  plot: { flexDirection: "row", borderTopWidth: 1, borderBottomWidth: 1 },
-  column: { flex: 1, alignItems: "center", justifyContent: "flex-end" },
-  bar: { width: "68%", borderTopLeftRadius: spacing.xxs, borderTopRightRadius: spacing.xxs },
-  nonEmptyBar: { minHeight: MIN_BAR_HEIGHT },
-  unselectedBar: { opacity: 0.45 },
+  plot: { flexDirection: "row" },
+  column: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "flex-end",
+    paddingVertical: spacing.xxs,
+    borderRadius: cornerRadius.chip,
+  },
+  bar: { width: "62%", minHeight: MIN_BAR_HEIGHT, borderRadius: spacing.xxs },
 });

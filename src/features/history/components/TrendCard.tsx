@@ -16,8 +16,8 @@ import { TrendAxis } from "./TrendAxis";
 import { TrendBars } from "./TrendBars";
 
 const CHARTS = [
-  { metric: "bowCount", colorRole: "bowingFill", height: 96 },
-  { metric: "meditationMin", colorRole: "meditation", height: 48 },
+  { metric: "bowCount", colorRole: "bowingFill", height: 104 },
+  { metric: "meditationMin", colorRole: "meditation", height: 56 },
 ] as const;
 
 export function TrendCard({ unit }: { unit: PeriodUnit }) {
@@ -61,10 +61,7 @@ export function TrendCard({ unit }: { unit: PeriodUnit }) {
             onSelect={(index) => setPeriodsAgo(periodsAgo + selectedIndex - index)}
           />
         ))}
-        <TrendAxis
-          labels={periods.map((period) => period.axisLabel)}
-          selectedIndex={selectedIndex}
-        />
+        <TrendAxis labels={periods.map((period) => period.axisLabel)} />
       </View>
     </OutlinedCard>
   );

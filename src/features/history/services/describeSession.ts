@@ -25,7 +25,7 @@ function describeBowSession(
       : t("common.bowCount", { count }),
     details: compact([
       formatDuration(session.durationSec, t),
-      overnightShare && t("history.row.overnight"),
+      overnightShare === shares[0] && t("history.row.overnight"),
       count >= target && t("history.row.targetReached"),
       session.source === "edited" && t("history.row.edited"),
     ]),
