@@ -29,23 +29,27 @@ export function mountGroups(serverContext: ServerContext, httpServer: http.Serve
   const context = { ...serverContext, socketServer };
   acceptConnections(context, httpServer);
 
+  const backgroundTasks = new Set<Promise<void>>();
+  function runInBackground(task: Promise<void>): void {
+    const trackedTask = task
+      .catch((error: unknown) => logger.error({ err: error }, "A background task of groups failed"))
+      .finally(() => backgroundTasks.delete(trackedTask));
+    backgroundTasks.add(trackedTask);
+  }
+
   accountEvents.on("signedOut", ({ sessionId }) => {
     socketServer.in(getSessionRoom(sessionId)).disconnectSockets(true);
   });
   accountEvents.on("accountDeleted", ({ uid, groupIds }) => {
     socketServer.in(getAccountRoom(uid)).disconnectSockets(true);
-    void publishRemoval(context, uid, groupIds);
+    runInBackground(publishRemoval(context, uid, groupIds));
   });
 
-  function checkInactivity(): Promise<void> {
-    return removeInactiveMembers(context).catch((error: unknown) =>
-      logger.error({ err: error }, "Removing inactive members failed"),
-    );
-  }
-  let inactivityCheck = checkInactivity();
-  const inactivityTimer = setInterval(() => {
-    inactivityCheck = inactivityCheck.then(checkInactivity);
-  }, INACTIVITY_CHECK_INTERVAL_MS);
+  runInBackground(removeInactiveMembers(context));
+  const inactivityTimer = setInterval(
+    () => runInBackground(removeInactiveMembers(context)),
+    INACTIVITY_CHECK_INTERVAL_MS,
+  );
 
   return {
     routes: [
@@ -58,9 +62,9 @@ export function mountGroups(serverContext: ServerContext, httpServer: http.Serve
     ],
     async close() {
       clearInterval(inactivityTimer);
-      await inactivityCheck;
       await waitForListener();
       await socketServer.close();
+      await Promise.all(backgroundTasks);
     },
   };
 }

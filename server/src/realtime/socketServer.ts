@@ -45,7 +45,11 @@ export function createSocketServer({
     connect() {
       const connection = pool.connect();
       listenCompletion = connection
-        .then((client) => once(client, "drain"))
+        .then((client) => {
+          // The adapter replaces a lost connection without releasing it, which would exhaust the pool.
+          client.once("end", () => client.release(true));
+          return once(client, "drain");
+        })
         .then(() => resubscribeClients(socketServer))
         .catch((error: unknown) => logger.warn({ err: error }, "The event listener will retry"));
       return connection;
