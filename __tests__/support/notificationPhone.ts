@@ -28,6 +28,7 @@ export async function startNotificationPhone(
 
   return {
     ...services,
+    watch,
     saveSettings,
     getApp: () => app,
 

@@ -1,6 +1,7 @@
 import { buildBowSession } from "../../../dev/samples/buildSessions";
 import { flushPromises, startNotificationPhone } from "../../support/notificationPhone";
 import { createTestServices } from "../../support/startTestApp";
+import { pressButtons } from "../../support/testWatch";
 
 jest.useFakeTimers();
 
@@ -51,6 +52,27 @@ test("skips today after a meditation", async () => {
   await phone.recordMeditation(300);
 
   expect(phone.listDeliveryTimes()[0]).toBe(TOMORROW_REMINDER);
+});
+
+test.each(["bow", "meditate"])("does not interrupt a session started with %s", async (button) => {
+  const phone = await startNotificationPhone(SETTINGS);
+  await phone.setForeground(false);
+
+  pressButtons(phone.watch, button, "start");
+  await flushPromises();
+
+  expect(phone.listDeliveryTimes()[0]).toBe(TOMORROW_REMINDER);
+});
+
+test("restores today's reminder when a session ends without a bow", async () => {
+  const phone = await startNotificationPhone(SETTINGS);
+  pressButtons(phone.watch, "bow", "start");
+  await flushPromises();
+
+  pressButtons(phone.watch, "pause", "finish");
+  await flushPromises();
+
+  expect(phone.listDeliveryTimes()[0]).toBe(TODAY_REMINDER);
 });
 
 test("keeps today's reminder when yesterday's session arrives late", async () => {

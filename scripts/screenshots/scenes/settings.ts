@@ -115,7 +115,7 @@ export const scenes: Scene[] = [
       );
     },
   },
-  { name: "settings-privacy", height: 2100, prepare: (context) => openPage(context, "privacy") },
+  { name: "settings-privacy", height: 2260, prepare: (context) => openPage(context, "privacy") },
   { name: "settings-rules", prepare: (context) => openPage(context, "rules") },
   { name: "settings-about", height: 1240, prepare: (context) => openPage(context, "about") },
   { name: "settings-licences", prepare: (context) => openPage(context, "licences") },

@@ -9,6 +9,7 @@ import type { Unsubscribe } from "../../../core/emitter";
 import type { Observable } from "../../../core/observable";
 import type { Clock } from "../../../core/platform/Clock";
 import type { LocalNotification } from "../../../core/platform/Notifications";
+import type { WatchBridge } from "../../../core/platform/WatchBridge";
 import { getDayStat } from "../../../core/records/dayStats";
 import type { SessionRepository } from "../../../core/records/SessionRepository";
 import { hasBows, hasMeditation } from "../../../core/records/streaks";
@@ -37,8 +38,10 @@ export interface DailyReminderOptions extends SchedulerOptions {
   clock: Clock;
   dateTracker: Observable<LocalDate>;
   i18n: I18n;
+  isPracticing(): boolean;
   sessionRepository: SessionRepository;
   store: AppStore;
+  watchBridge: WatchBridge;
 }
 
 /** Keeps a reminder scheduled on each of the coming dates that has no practice yet. */
@@ -67,8 +70,10 @@ export function startDailyReminder(options: DailyReminderOptions): Unsubscribe {
       return { scheduled: [], cancelledIds: REMINDER_IDS };
     }
     const today = getCurrentDate(clock);
-    const reminders = range(SCHEDULED_DAY_COUNT)
-      .map((dayCount) => addDays(today, dayCount))
+    // A session in progress is not stored yet, and a reminder must not interrupt it.
+    const firstDayOffset = options.isPracticing() ? 1 : 0;
+    const reminders = range(firstDayOffset, SCHEDULED_DAY_COUNT)
+      .map((dayOffset) => addDays(today, dayOffset))
       .filter(lacksPractice)
       .map((date) => ({
         notification: buildNotification(date),
@@ -81,5 +86,13 @@ export function startDailyReminder(options: DailyReminderOptions): Unsubscribe {
     return { scheduled, cancelledIds: difference(REMINDER_IDS, retainedIds) };
   }
 
-  return startNotificationScheduler(options, [dateTracker, sessionRepository], buildPlan);
+  // Any watch message can change the result of `isPracticing`.
+  const watchMessages = {
+    subscribe: (listener: (text: string) => void) => options.watchBridge.onMessage(listener),
+  };
+  return startNotificationScheduler(
+    options,
+    [dateTracker, sessionRepository, watchMessages],
+    buildPlan,
+  );
 }

@@ -28,7 +28,7 @@ export interface SchedulerOptions extends Pick<
  */
 export function startNotificationScheduler(
   { database, isForeground, notifications, reportError, settingsStore }: SchedulerOptions,
-  triggers: Observable<unknown>[],
+  triggers: Pick<Observable<unknown>, "subscribe">[],
   buildPlan: () => NotificationPlan,
 ): Unsubscribe {
   const planMutex = new Mutex();

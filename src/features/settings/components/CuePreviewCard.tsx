@@ -47,7 +47,7 @@ export function CuePreviewCard({ rules }: { rules: CueRule[] }) {
   const vibrationCounts = difference(listCuedCounts(rules, "vibrate"), bellCounts);
 
   return (
-    <DawnCard ridgeHeight={64} groundHeight={20} style={styles.card}>
+    <DawnCard ridgeHeight={64} groundHeight={6} style={styles.card}>
       <Svg width={RING_SIZE} height={RING_SIZE} viewBox="-100 -100 200 200" style={styles.ring}>
         <Beads bowCounts={BOW_COUNTS} radius={2} color={dawnColors.track} />
         <Beads bowCounts={vibrationCounts} radius={3.4} color={dawnColors.text} />

@@ -64,7 +64,6 @@ export function CueRulesScreen() {
               />
             ))}
           </ListCard>
-          <Footnote>{t("settings.cues.hint")}</Footnote>
           {rules.length < MAX_CUE_RULE_COUNT ? (
             <AppButton mode="contained-tonal" icon="plus" onPress={startNewRule}>
               {t("settings.cues.add")}
@@ -76,6 +75,7 @@ export function CueRulesScreen() {
               message={t("settings.cues.limit", { max: MAX_CUE_RULE_COUNT })}
             />
           )}
+          <Footnote>{t("settings.cues.hint")}</Footnote>
         </>
       )}
       {draft && <CueRuleDialog {...draft} onClose={() => setDraft(null)} />}

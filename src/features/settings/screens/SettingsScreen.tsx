@@ -2,6 +2,7 @@ import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 
 import { accountAtom } from "../../../atoms/accountAtoms";
+import { deviceServicesAtom } from "../../../atoms/deviceAtoms";
 import { ListCard } from "../../../components/ListCard";
 import { ListRow } from "../../../components/ListRow";
 import { Screen } from "../../../components/Screen";
@@ -13,6 +14,7 @@ import { WatchSection } from "../components/WatchSection";
 
 export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
   const { t } = useTranslation();
+  const { healthStore } = useAtomValue(deviceServicesAtom);
   const account = useAtomValue(accountAtom);
 
   return (
@@ -36,7 +38,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
         <ListRow
           icon="heart-outline"
           tone="meditation"
-          title={t("settings.rows.health")}
+          title={t(`health.${healthStore.name}.name`)}
           description={t("settings.healthHint")}
           onPress={() => navigation.navigate("Health")}
         />
