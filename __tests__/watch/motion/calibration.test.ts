@@ -3,6 +3,7 @@ import { generateClips, STANDARD_FORM } from "../../../dev/motion/clips";
 import { buildWalk } from "../../../dev/motion/interruptions";
 import { HANGING_POSE, READING_POSE } from "../../../dev/motion/keyframes";
 import {
+  CALIBRATION_HOLD_MS,
   createCalibrationState,
   processCalibrationSample,
 } from "../../../watch/typescript/motion/calibration";
@@ -48,8 +49,8 @@ test("reports the hold, each bow and then the profile", () => {
   ]);
 });
 
-test("does not accept a hold shorter than 3 s", () => {
-  expect(collectEvents(simulateMotion(buildHold(2.9)))).toEqual([]);
+test("does not accept a hold that is 0.1 s too short", () => {
+  expect(collectEvents(simulateMotion(buildHold(CALIBRATION_HOLD_MS / 1000 - 0.1)))).toEqual([]);
 });
 
 test("restarts the hold when the palms part", () => {
