@@ -52,6 +52,7 @@ export function startApp(deviceServices: DeviceServices): RunningApp {
 
   const digest = startDigestServices({
     ...services,
+    isPracticing: watchSync.isPracticing,
     onSessionStored: watchSync.onSessionStored,
     getLocalOnlyCounts: () => (store.get(accountAtom) ? null : store.get(backupCoverageAtom)),
   });
