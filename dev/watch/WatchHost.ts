@@ -1,5 +1,3 @@
-import { chunk } from "es-toolkit";
-
 import { combineSubscriptions, createEmitter, type Unsubscribe } from "../../src/core/emitter";
 import type { Clock } from "../../src/core/platform/Clock";
 import type { ClockReading } from "../../watch/typescript/clock";
@@ -16,7 +14,6 @@ import type { SnapshotStorage } from "./snapshotStorage";
 
 const SNAPSHOT_KEY = "hapjang.watch.snapshot";
 const TICK_INTERVAL_MS = 500;
-const SAMPLES_PER_BATCH = 50;
 
 interface WatchHostOptions {
   link: FakeWatchLink;
@@ -100,12 +97,10 @@ export class WatchHost {
       startTimestampMs: this.lastSampleTimestampMs,
       seed: this.clipCount,
     });
-    for (const batch of chunk(samples, SAMPLES_PER_BATCH)) {
-      const endTimestampMs = Math.max(...batch.map((sample) => sample.timestampMs));
-      this.monotonicMs += Math.round(endTimestampMs - this.lastSampleTimestampMs);
-      this.lastSampleTimestampMs = endTimestampMs;
-      this.dispatch({ type: "motionSampled", samples: batch });
-    }
+    const endTimestampMs = samples.at(-1)?.timestampMs ?? this.lastSampleTimestampMs;
+    this.monotonicMs += endTimestampMs - this.lastSampleTimestampMs;
+    this.lastSampleTimestampMs = endTimestampMs;
+    this.dispatch({ type: "motionSampled", samples });
   }
 
   /** Advances the watch's monotonic clock and ticks. The wall clock is unchanged. */

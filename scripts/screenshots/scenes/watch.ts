@@ -7,6 +7,8 @@ import { getWatchScreen, pressWatchButtons, turnWatchCrown } from "../steps/watc
 type Step = string | number | { expectedText: string };
 
 const STRINGS = { en, ko };
+/** Enough for 3,000 simulated bows on a loaded machine. */
+const SIMULATION_TIMEOUT_MS = 120_000;
 
 const startCounting = (text: WatchStrings) => [text.bow, text.start, "Join palms"];
 const countBows = (text: WatchStrings, bowCount: number) => [
@@ -82,7 +84,9 @@ export const scenes: Scene[] = Object.entries(STEPS_BY_STATE).map(([state, listS
       } else if (typeof step === "number") {
         await turnWatchCrown(context, step);
       } else {
-        await getWatchScreen(context).getByText(step.expectedText).waitFor();
+        await getWatchScreen(context)
+          .getByText(step.expectedText)
+          .waitFor({ timeout: SIMULATION_TIMEOUT_MS });
       }
     }
   },
