@@ -6,7 +6,7 @@ import { z } from "zod";
 
 /** Packages that runtime libraries depend on, but that only run during a build. */
 const BUILD_TOOL_PATTERN =
-  /^(@types\/|@babel\/(?!runtime$)|babel-plugin-|@react-native\/(codegen|community-cli-plugin|gradle-plugin)$|(commander|find-up|metro-source-map|plist|tinyglobby|yargs)$)/;
+  /^(@(jest|jridgewell|types)\/|@babel\/(?!runtime$)|babel-plugin-|@react-native\/(codegen|community-cli-plugin|gradle-plugin)$|(commander|convert-source-map|find-up|metro-source-map|plist|tinyglobby|yargs)$)/;
 
 const manifestSchema = z.object({
   name: z.string(),

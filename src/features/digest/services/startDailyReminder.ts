@@ -9,7 +9,6 @@ import type { Unsubscribe } from "../../../core/emitter";
 import type { Observable } from "../../../core/observable";
 import type { Clock } from "../../../core/platform/Clock";
 import type { LocalNotification } from "../../../core/platform/Notifications";
-import type { WatchBridge } from "../../../core/platform/WatchBridge";
 import { getDayStat } from "../../../core/records/dayStats";
 import type { SessionRepository } from "../../../core/records/SessionRepository";
 import { hasBows, hasMeditation } from "../../../core/records/streaks";
@@ -41,7 +40,6 @@ export interface DailyReminderOptions extends SchedulerOptions {
   isPracticing(): boolean;
   sessionRepository: SessionRepository;
   store: AppStore;
-  watchBridge: WatchBridge;
 }
 
 /** Keeps a reminder scheduled on each of the coming dates that has no practice yet. */
@@ -86,13 +84,5 @@ export function startDailyReminder(options: DailyReminderOptions): Unsubscribe {
     return { scheduled, cancelledIds: difference(REMINDER_IDS, retainedIds) };
   }
 
-  // Any watch message can change the result of `isPracticing`.
-  const watchMessages = {
-    subscribe: (listener: (text: string) => void) => options.watchBridge.onMessage(listener),
-  };
-  return startNotificationScheduler(
-    options,
-    [dateTracker, sessionRepository, watchMessages],
-    buildPlan,
-  );
+  return startNotificationScheduler(options, [dateTracker, sessionRepository], buildPlan);
 }

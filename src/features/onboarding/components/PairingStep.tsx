@@ -6,6 +6,7 @@ import { Text } from "react-native-paper";
 import { watchStatusAtom } from "../../../atoms/deviceAtoms";
 import { NoticeBanner } from "../../../components/NoticeBanner";
 import { NumberedList } from "../../../components/NumberedList";
+import { SecondaryText } from "../../../components/SecondaryText";
 import type { WatchStatus } from "../../../core/platform/WatchBridge";
 import { spacing } from "../../../theme/spacing";
 import { PairingIllustration } from "./PairingIllustration";
@@ -44,13 +45,17 @@ export function PairingStep() {
         message={t(`onboarding.guide.pairing.states.${pairingState}`)}
       />
       <View style={styles.text}>
-        <NumberedList
-          items={[
-            t(`onboarding.guide.pairing.${watchPlatform}.pair`),
-            t(`onboarding.guide.pairing.${watchPlatform}.install`),
-            t("onboarding.guide.pairing.open"),
-          ]}
-        />
+        {status?.isPaired ? (
+          <SecondaryText variant="bodyLarge">{t("onboarding.guide.pairing.ready")}</SecondaryText>
+        ) : (
+          <NumberedList
+            items={[
+              t(`onboarding.guide.pairing.${watchPlatform}.pair`),
+              t(`onboarding.guide.pairing.${watchPlatform}.install`),
+              t("onboarding.guide.pairing.open"),
+            ]}
+          />
+        )}
       </View>
     </>
   );

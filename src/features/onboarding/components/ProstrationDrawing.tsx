@@ -7,7 +7,7 @@ import { KneelingFigure } from "./KneelingDrawing";
 export function ProstrationDrawing() {
   return (
     <G transform="translate(-4 -1) scale(1.12)">
-      <G transform="translate(-36 -103)" opacity={0.2}>
+      <G transform="translate(-30 -103)" opacity={0.2}>
         <KneelingFigure />
       </G>
       <MotionLines path="M-6 -124C28 -120 50 -92 52 -54M46.5 -60L52 -54L56.5 -61" />
