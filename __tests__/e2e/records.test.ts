@@ -71,7 +71,7 @@ test("pressing a bar selects its week", async () => {
   await phone.getByRole("img", { name: /^Bows\./ }).click({ position: { x: 10, y: 80 } });
 
   expect(await phone.getByRole("heading", { name: /Dec/ }).innerText()).toBe(
-    "Dec 20, 2026 – Dec 26",
+    "Dec 20 – Dec 26, 2026",
   );
 });
 

@@ -169,6 +169,12 @@ export const scenes: Scene[] = [
     ),
   },
   {
+    name: "session-missing",
+    prepare: runSteps(addSession(shortSession), openBowSession(21), ({ page }) =>
+      page.evaluate((id) => window.hapjang.sessionRepository.deleteSession(id), shortSession.id),
+    ),
+  },
+  {
     name: "session-meditation",
     prepare: runSteps(
       addSession(buildMeditationSession({ plannedMin: 10, actualSec: 200 })),

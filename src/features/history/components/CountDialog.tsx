@@ -1,10 +1,12 @@
 import { MAX_BOW_COUNT } from "@hapjang/contracts/limits";
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useAtomValue } from "jotai";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { z } from "zod";
 
+import { deviceServicesAtom } from "../../../atoms/deviceAtoms";
 import { AppButton } from "../../../components/AppButton";
 import { AppDialog } from "../../../components/AppDialog";
 import { NoticeBanner } from "../../../components/NoticeBanner";
@@ -16,22 +18,27 @@ const formSchema = z.object({ count: createWholeNumberSchema(COUNT_RANGE) });
 
 interface CountDialogProps {
   initialCount: number;
-  /** Resolves with `false` when the count could not be stored. The dialog then stays open. */
-  onSave(count: number): Promise<boolean>;
+  /** A rejection is reported in the dialog, which stays open. */
+  onSave(count: number): Promise<void>;
   onClose(): void;
 }
 
 export function CountDialog({ initialCount, onSave, onClose }: CountDialogProps) {
   const { t } = useTranslation();
+  const { reportError } = useAtomValue(deviceServicesAtom);
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { count: String(initialCount) },
   });
 
   const submitForm = handleSubmit(async ({ count }) => {
-    if (count === initialCount || (await onSave(count))) {
+    try {
+      if (count !== initialCount) {
+        await onSave(count);
+      }
       onClose();
-    } else {
+    } catch (error) {
+      reportError("Storing a typed count failed", error);
       setError("root", { type: "saveFailed" });
     }
   });

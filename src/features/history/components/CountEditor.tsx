@@ -30,13 +30,13 @@ export function CountEditor({ session }: { session: BowSession }) {
   const [count, setOptimisticCount] = useOptimistic(session.count);
 
   function saveCount(nextCount: number) {
-    return trySave(sessionRepository.updateBowCount(session.id, nextCount));
+    return sessionRepository.updateBowCount(session.id, nextCount);
   }
 
   function stepCount(step: number) {
     startTransition(async () => {
       setOptimisticCount(count + step);
-      await saveCount(count + step);
+      await trySave(saveCount(count + step));
     });
   }
 
@@ -106,5 +106,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     borderRadius: cornerRadius.card,
   },
-  hint: { marginTop: -spacing.xs },
+  hint: { marginTop: -spacing.xxs },
 });

@@ -6,11 +6,11 @@ import { Text } from "react-native-paper";
 
 import { settingsAtom } from "../../../atoms/preferenceAtoms";
 import { DawnSky } from "../../../components/DawnSky";
+import { StatRow } from "../../../components/StatRow";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { dawnColors } from "../../../theme/colors";
 import { cornerRadius, spacing } from "../../../theme/spacing";
 import { firstSessionDateAtom, lifetimeTotalsAtom, longestStreakAtom } from "../atoms";
-import { StatRow } from "./StatRow";
 
 const RIDGE_HEIGHT = 44;
 

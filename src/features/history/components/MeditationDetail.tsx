@@ -74,9 +74,15 @@ export function MeditationDetail({ session }: { session: MeditationSession }) {
       >
         <View style={styles.figure}>
           <IconCircle icon="meditation" tone="meditation" size={72} />
-          <Text variant="displayMedium" numberOfLines={1} adjustsFontSizeToFit>
+          <Text
+            variant="displayMedium"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.duration}
+          >
             {formatClockDuration(session.actualSec)}
           </Text>
+          <SecondaryText>{t("history.meditation.timeSat")}</SecondaryText>
         </View>
       </SummaryCard>
       <DailyGoalCard meditationMin={meditationMin} />
@@ -85,7 +91,8 @@ export function MeditationDetail({ session }: { session: MeditationSession }) {
 }
 
 const styles = StyleSheet.create({
-  figure: { alignItems: "center", gap: spacing.md, marginTop: spacing.xs },
+  figure: { alignItems: "center", marginTop: spacing.xs },
+  duration: { marginTop: spacing.md, marginBottom: -spacing.xs },
   goalCard: { gap: spacing.sm },
   goalHeader: {
     flexDirection: "row",

@@ -5,11 +5,11 @@ import { Divider } from "react-native-paper";
 
 import { OutlinedCard } from "../../../components/OutlinedCard";
 import { SecondaryText } from "../../../components/SecondaryText";
+import { type Stat, StatRow } from "../../../components/StatRow";
 import { getLocalDate, getLocalTime } from "../../../core/time/offsetDateTimes";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { spacing } from "../../../theme/spacing";
 import { useFormatDay } from "../hooks/useFormatDay";
-import { type Stat, StatRow } from "./StatRow";
 
 interface SummaryCardProps {
   startedAt: OffsetDateTime;

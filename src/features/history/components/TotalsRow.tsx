@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
+import { StatRow } from "../../../components/StatRow";
 import type { PracticeTotals } from "../../../core/records/trends";
 import { useFormatters } from "../../../hooks/useFormatters";
-import { StatRow } from "./StatRow";
 
 export function TotalsRow({ totals }: { totals: PracticeTotals }) {
   const { t } = useTranslation();

@@ -13,7 +13,7 @@ export function TrendsView() {
   return (
     <ScrollingContent>
       <LifetimeCard />
-      <SegmentedControl<PeriodUnit>
+      <SegmentedControl
         accessibilityLabel={t("history.trends.periodLabel")}
         options={PERIOD_UNITS}
         value={unit}

@@ -23,13 +23,15 @@ export function useTrend(unit: PeriodUnit, selectedPeriodsAgo: number) {
   function formatLabels({ startDate, endDate }: Period) {
     switch (unit) {
       case "week": {
-        const startStyle = getYear(startDate) === getYear(today) ? "monthDay" : "yearMonthDay";
+        const start = formatDate(startDate, "monthDay");
+        const label = t("history.trends.dateRange", {
+          start,
+          end: formatDate(endDate, "monthDay"),
+        });
+        const year = getYear(endDate);
         return {
-          label: t("history.trends.dateRange", {
-            start: formatDate(startDate, startStyle),
-            end: formatDate(endDate, "monthDay"),
-          }),
-          axisLabel: formatDate(startDate, "monthDay"),
+          label: year === getYear(today) ? label : t("history.trends.withYear", { label, year }),
+          axisLabel: start,
         };
       }
       case "month":

@@ -41,7 +41,7 @@ export function HistoryScreen() {
   return (
     <Screen title={t("common.tabs.History")} isScrollable={false}>
       <View style={styles.switcher}>
-        <SegmentedControl<ViewName>
+        <SegmentedControl
           accessibilityLabel={t("history.viewLabel")}
           options={VIEW_NAMES}
           value={viewName}

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 
-import { spacing } from "../../../theme/spacing";
-import { useAppTheme } from "../../../theme/themes";
+import { spacing } from "../theme/spacing";
+import { useAppTheme } from "../theme/themes";
 
 /** Three longer values would not fit a 320-point screen at the large size. */
 const MAX_LARGE_VALUE_LENGTH = 5;
