@@ -98,7 +98,25 @@ test("deletes a profile that the phone has deleted", () => {
   const { watch } = createCalibratedWatch();
   receiveAcknowledgement(watch);
 
-  receiveContext(watch, { profiles: [] });
+  receiveContext(watch, { profiles: [], receivedProfileIds: [profile.id] });
 
   expect(watch.state.profiles).toEqual([]);
+});
+
+test("keeps its profile when the phone app has been reinstalled", () => {
+  const { watch } = createCalibratedWatch();
+  receiveAcknowledgement(watch);
+
+  receiveContext(watch, { profiles: [] });
+
+  expect(watch.state.profiles).toEqual([profile]);
+});
+
+test("queues its profile again for a reinstalled phone app", () => {
+  const { watch } = createCalibratedWatch();
+  receiveAcknowledgement(watch);
+
+  receiveContext(watch, { profiles: [] });
+
+  expect(watch.state.outbox).toMatchObject([{ messageId: profile.id }]);
 });

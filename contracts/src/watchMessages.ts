@@ -65,6 +65,8 @@ export const phoneMessageSchema = z.discriminatedUnion("type", [
     cueRules: z.array(cueRuleSchema),
     /** The active profile of each wrist that has one. */
     profiles: z.array(calibrationProfileSchema),
+    /** Every profile id that the phone has received, replaced and deleted ones included. */
+    receivedProfileIds: z.array(idSchema),
     today: z.object({
       date: localDateSchema,
       bowCount: z.int().min(0),

@@ -98,7 +98,15 @@ export function receiveContext(
   fields: Partial<MessageOfType<"contextUpdated">>,
 ): void {
   const today = { date: "2027-03-10", bowCount: 0, target: 108, sessionIds: [] };
-  receiveMessage(driver, { type: "contextUpdated", cueRules: [], profiles: [], today, ...fields });
+  const receivedProfileIds = fields.profiles?.map((profile) => profile.id) ?? [];
+  receiveMessage(driver, {
+    type: "contextUpdated",
+    cueRules: [],
+    profiles: [],
+    receivedProfileIds,
+    today,
+    ...fields,
+  });
 }
 
 export function receiveCueRules(driver: CoreDriver, rules: Omit<CueRule, "id">[]): void {

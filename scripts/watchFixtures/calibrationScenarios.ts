@@ -45,6 +45,7 @@ export const CALIBRATION_SCENARIOS: Scenarios = {
     receiveContext(watch, { profiles: [] });
     receiveAcknowledgement(watch);
     receiveContext(watch, { profiles: [] });
+    receiveContext(watch, { profiles: [], receivedProfileIds: profiles.map(({ id }) => id) });
     receiveContext(watch, { profiles });
   },
 };

@@ -22,25 +22,30 @@ export function handleLinkChange(
 }
 
 /** Ignores an undecodable message, which a newer phone app may send. */
-export function handlePhoneMessage(state: WatchState, text: string): WatchState {
+export function handlePhoneMessage(
+  state: WatchState,
+  text: string,
+  clock: ClockReading,
+): Transition {
   const message = decodePhoneMessage(text);
   if (message === null) {
-    return state;
+    return createTransition(state);
   }
   switch (message.type) {
     case "acknowledged":
-      return acknowledgeMessage(state, message.messageId);
+      return createTransition(acknowledgeMessage(state, message.messageId));
     case "contextUpdated":
-      return {
-        ...state,
-        cueRules: message.cueRules,
-        profiles: mergePhoneProfiles(state, message.profiles),
-        phoneToday: message.today,
-      };
+      return mergePhoneProfiles(
+        { ...state, cueRules: message.cueRules, phoneToday: message.today },
+        message,
+        clock,
+      );
     case "playbackStatusChanged":
-      return state.meditation?.id === message.sessionId
-        ? { ...state, meditation: { ...state.meditation, isPlaying: message.isPlaying } }
-        : state;
+      return createTransition(
+        state.meditation?.id === message.sessionId
+          ? { ...state, meditation: { ...state.meditation, isPlaying: message.isPlaying } }
+          : state,
+      );
   }
 }
 

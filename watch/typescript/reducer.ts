@@ -72,7 +72,7 @@ function handleEvent(state: WatchState, event: WatchEvent, clock: ClockReading):
     case "linkChanged":
       return handleLinkChange(state, event.isPhoneReachable, clock);
     case "messageReceived":
-      return createTransition(handlePhoneMessage(state, event.text));
+      return handlePhoneMessage(state, event.text, clock);
     case "ticked":
       return resendOutboxIfDue(state, clock);
   }

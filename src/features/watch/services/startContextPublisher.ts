@@ -37,6 +37,7 @@ export function startContextPublisher(options: ContextPublisherOptions) {
           encodePhoneMessage("contextUpdated", {
             cueRules: cueRuleStore.getState(),
             profiles: calibrationStore.getState().profiles,
+            receivedProfileIds: calibrationStore.getState().receivedIds,
             today: summarizeToday(sessionRepository, getCurrentDate(options.clock)),
           }),
         );
