@@ -53,6 +53,7 @@ export function startApp(deviceServices: DeviceServices): RunningApp {
   const digest = startDigestServices({
     ...services,
     isPracticing: watchSync.isPracticing,
+    onPracticeChanged: watchSync.onPracticeChanged,
     onSessionStored: watchSync.onSessionStored,
     getLocalOnlyCounts: () => (store.get(accountAtom) ? null : store.get(backupCoverageAtom)),
   });

@@ -1,12 +1,18 @@
-import { StyleSheet } from "react-native";
+import { ActivityIndicator, StyleSheet } from "react-native";
 import { Button, type ButtonProps } from "react-native-paper";
 
 import { MIN_TOUCH_SIZE } from "../theme/spacing";
 
+/** Paper's own spinner is announced as a progress bar with no name. */
+function renderSpinner({ color }: { color: string }) {
+  return <ActivityIndicator aria-hidden color={color} />;
+}
+
 /** Paper's button at the full touch size. */
-export function AppButton({ style, contentStyle, ...buttonProps }: ButtonProps) {
+export function AppButton({ icon, loading, style, contentStyle, ...buttonProps }: ButtonProps) {
   return (
     <Button
+      icon={loading ? renderSpinner : icon}
       style={[styles.button, style]}
       contentStyle={[styles.content, contentStyle]}
       {...buttonProps}

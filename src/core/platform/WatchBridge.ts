@@ -15,5 +15,6 @@ export interface WatchBridge {
   sendMessage(text: string): void;
   /** Replaces the one value that the platform delivers whenever the watch next connects. */
   updateContext(text: string): void;
+  /** Takes one listener only: on Android, a message goes to whichever listener reads it first. */
   onMessage(listener: (text: string) => void): Unsubscribe;
 }

@@ -20,6 +20,8 @@ export interface WatchSync extends Observable<WatchSyncFailure | null> {
   /** Fires once for each session from the watch, after it has been stored. */
   onSessionStored(listener: (session: PracticeSession) => void): Unsubscribe;
   isPracticing(): boolean;
+  /** Fires when a message may have changed the result of `isPracticing`. */
+  onPracticeChanged(listener: () => void): Unsubscribe;
   stop(): void;
 }
 
@@ -86,6 +88,7 @@ export function startWatchSync(options: ContextPublisherOptions & MessageDestina
     subscribe: failure.subscribe,
     onSessionStored: storedSessions.subscribe,
     isPracticing: practiceTracker.isPracticing,
+    onPracticeChanged: practiceTracker.subscribe,
     stop: combineSubscriptions(
       watchBridge.onMessage(handleMessage),
       meditationPlayer.onPlaybackStatus((status) =>
