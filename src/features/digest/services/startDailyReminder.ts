@@ -38,6 +38,7 @@ export interface DailyReminderOptions extends SchedulerOptions {
   dateTracker: Observable<LocalDate>;
   i18n: I18n;
   isPracticing(): boolean;
+  onPracticeChanged(listener: () => void): Unsubscribe;
   sessionRepository: SessionRepository;
   store: AppStore;
 }
@@ -84,5 +85,9 @@ export function startDailyReminder(options: DailyReminderOptions): Unsubscribe {
     return { scheduled, cancelledIds: difference(REMINDER_IDS, retainedIds) };
   }
 
-  return startNotificationScheduler(options, [dateTracker, sessionRepository], buildPlan);
+  return startNotificationScheduler(
+    options,
+    [dateTracker, sessionRepository, { subscribe: options.onPracticeChanged }],
+    buildPlan,
+  );
 }
