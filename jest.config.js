@@ -22,6 +22,8 @@ const assetTransformer = Object.values(reactNativePreset.transform).find((transf
 
 const nodeProject = {
   testEnvironment: "node",
+  // Looking up a global is slow in the sandbox, and the synthesis calls Math once a sample.
+  sandboxInjectedGlobals: ["Math"],
   transform: {
     "\\.m?[jt]s$": [
       "babel-jest",
