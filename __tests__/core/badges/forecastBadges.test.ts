@@ -39,6 +39,12 @@ describe("a total", () => {
     expect(getBadge("meditation-total-1080").expectedDate).toBeNull();
   });
 
+  test("has no date while the first record is dated after today", () => {
+    const { getBadge } = computeForecast(buildDailyBowSessions("2027-03-10", 1), "2027-03-09");
+
+    expect(getBadge("total-1080").expectedDate).toBeNull();
+  });
+
   test("has no date when it is more than ten years away", () => {
     const { getBadge } = computeForecast(
       buildDailyBowSessions("2027-06-01", 1, { count: 1 }),

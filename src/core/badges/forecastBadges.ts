@@ -41,9 +41,8 @@ export function forecastBadges(
       case "total": {
         const recentTotal = sumBy(recentStats, metric.measureDay);
         const remaining = threshold - badge.progress;
-        // Infinity when `recentTotal` is 0.
         const dayCount = Math.ceil((remaining * recentStats.length) / recentTotal);
-        if (dayCount > MAX_FORECAST_DAY_COUNT) {
+        if (recentTotal === 0 || dayCount > MAX_FORECAST_DAY_COUNT) {
           return { ...badge, expectedDate: null };
         }
         return { ...badge, expectedDate: getLastDate(dayCount, metric.measureDay(todayStat) > 0) };
