@@ -20,7 +20,7 @@ interface MedalProps {
 export function Medal({ category, face, size, isLocked = false }: MedalProps) {
   const { colors } = useAppTheme();
   const gradientId = useId();
-  const { outline, ...earnedColors } = MEDAL_DESIGNS[category];
+  const { outlinePath, ...earnedColors } = MEDAL_DESIGNS[category];
   const { lightColor, darkColor, discColor } = isLocked
     ? {
         lightColor: colors.outlineVariant,
@@ -39,13 +39,7 @@ export function Medal({ category, face, size, isLocked = false }: MedalProps) {
             <Stop offset={1} stopColor={darkColor} />
           </LinearGradient>
         </Defs>
-        <Path
-          d={outline.path}
-          fill={darkColor}
-          opacity={0.45}
-          transform={`rotate(${outline.petalAngleDeg / 2}) scale(0.94)`}
-        />
-        <Path d={outline.path} fill={`url(#${gradientId})`} />
+        <Path d={outlinePath} fill={`url(#${gradientId})`} />
         <Circle r={30} fill={discColor} />
         <Circle
           r={33.42}

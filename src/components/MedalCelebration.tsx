@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StatusBar, StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import { SafeAreaView } from "react-native-safe-area-context";
+import { SafeAreaView, useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { dawnColors } from "../theme/colors";
 import { spacing } from "../theme/spacing";
@@ -32,6 +32,7 @@ export function MedalCelebration({
   children,
 }: MedalCelebrationProps) {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   return (
     <ModalOverlay
       accessibilityLabel={overline}
@@ -39,9 +40,9 @@ export function MedalCelebration({
       onDismiss={onDismiss}
     >
       <StatusBar barStyle="light-content" />
-      <SafeAreaView style={styles.fill}>
+      <SafeAreaView edges={["bottom"]} style={styles.fill}>
         <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-          <View style={styles.sky}>
+          <View style={[styles.sky, { paddingTop: insets.top + spacing.lg }]}>
             <DawnSky ridgeHeight={RIDGE_HEIGHT} groundHeight={spacing.xxs} />
             <MedalHalo>{children}</MedalHalo>
           </View>
@@ -77,8 +78,7 @@ const styles = StyleSheet.create({
   sky: {
     flexGrow: 1,
     justifyContent: "center",
-    padding: spacing.lg,
-    paddingBottom: RIDGE_HEIGHT,
+    paddingBottom: RIDGE_HEIGHT / 2,
     overflow: "hidden",
   },
   texts: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingTop: spacing.md },

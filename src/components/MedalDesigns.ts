@@ -32,44 +32,40 @@ function buildOutlinePath({ petalCount, baseRadius, shoulderRadius }: PetalShape
   return `M${formatPolarPoint(baseRadius, -0.5 / petalCount)}${petalPaths.join("")}Z`;
 }
 
-function createOutline(shape: PetalShape) {
-  return { path: buildOutlinePath(shape), petalAngleDeg: 360 / shape.petalCount };
-}
-
 /** The colours are the same in both themes. White has a contrast of 4.5 on every `discColor`. */
 export const MEDAL_DESIGNS = {
   milestone: {
-    outline: createOutline({ petalCount: 16, baseRadius: 42.5, shoulderRadius: 49.6 }),
+    outlinePath: buildOutlinePath({ petalCount: 16, baseRadius: 42.5, shoulderRadius: 49.6 }),
     lightColor: "#F2C873",
     darkColor: "#BC7C17",
     discColor: "#A3660E",
   },
   target: {
-    outline: createOutline({ petalCount: 12, baseRadius: 40, shoulderRadius: 46.5 }),
+    outlinePath: buildOutlinePath({ petalCount: 12, baseRadius: 39.5, shoulderRadius: 47 }),
     lightColor: "#F4AE88",
     darkColor: "#BC5433",
     discColor: "#A5462A",
   },
   streak: {
-    outline: createOutline({ petalCount: 21, baseRadius: 44, shoulderRadius: 49.6 }),
+    outlinePath: buildOutlinePath({ petalCount: 21, baseRadius: 44, shoulderRadius: 49.6 }),
     lightColor: "#9C99E2",
     darkColor: "#4D4A9E",
     discColor: "#3B3880",
   },
   dawn: {
-    outline: createOutline({ petalCount: 24, baseRadius: 42, shoulderRadius: 46.5 }),
+    outlinePath: buildOutlinePath({ petalCount: 24, baseRadius: 42, shoulderRadius: 46.5 }),
     lightColor: "#F0AE8B",
     darkColor: "#7A5196",
     discColor: "#694889",
   },
   seasonal: {
-    outline: createOutline({ petalCount: 5, baseRadius: 37, shoulderRadius: 51.2 }),
+    outlinePath: buildOutlinePath({ petalCount: 5, baseRadius: 37, shoulderRadius: 51.2 }),
     lightColor: "#F2ABC1",
     darkColor: "#B84D76",
     discColor: "#A33F67",
   },
   meditation: {
-    outline: createOutline({ petalCount: 8, baseRadius: 38, shoulderRadius: 46.5 }),
+    outlinePath: buildOutlinePath({ petalCount: 8, baseRadius: 37.5, shoulderRadius: 47.5 }),
     lightColor: "#93D5C5",
     darkColor: "#348374",
     discColor: "#28685C",

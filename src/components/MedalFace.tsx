@@ -11,7 +11,7 @@ export type MedalFaceContent = { number: number } | { icon: IconName } | { path:
 const ICON_SIZE_RATIO = 0.36;
 const MAX_FONT_SIZE_RATIO = 0.28;
 /** The font size times the character count that still fits the disc. */
-const MAX_TEXT_SIZE_RATIO = 0.96;
+const MAX_TEXT_SIZE_RATIO = 1.04;
 
 interface MedalFaceProps {
   face: MedalFaceContent;

@@ -28,6 +28,15 @@ test("reveals several new badges together", async () => {
   );
 });
 
+test("points to the Badges tab instead of listing nine names", async () => {
+  const app = await renderApp();
+  const session = buildBowSession({ count: 3000, startedAt: "2027-03-09T05:00:00+09:00" });
+
+  await act(() => app.sessionRepository.addSession(session));
+
+  expect(screen.getByLabelText("9 new badges")).toHaveTextContent(/under Badges/);
+});
+
 test("closes for all badges with one press", async () => {
   await addBows(await renderApp(), 54);
 

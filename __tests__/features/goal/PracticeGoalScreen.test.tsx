@@ -16,7 +16,7 @@ describe("Today's card", () => {
     await renderAppWithGoals([HUNDRED_DAY_GOAL], [buildBowSession({ count: 84 })]);
 
     expect(screen.getByRole("button", { name: /Your vow/ })).toHaveTextContent(
-      /Day 37 of 10024 bows to go today/,
+      /Day 37 of 100.*24 bows to go today/,
     );
   });
 

@@ -13,7 +13,7 @@ function openBadges({ phone, t }: SceneContext) {
 
 async function openDetail(context: SceneContext, key: BadgeKey) {
   await openBadges(context);
-  await context.phone.getByLabel(`${context.t(`badges.names.${key}`)},`).click();
+  await context.phone.getByText(context.t(`badges.names.${key}`), { exact: true }).click();
 }
 
 function earnAllBadges(context: SceneContext, revealedKeys: BadgeKey[]) {

@@ -69,7 +69,7 @@ export function BadgeDetailSheet({ badge, onDismiss }: BadgeDetailSheetProps) {
 
 const styles = StyleSheet.create({
   header: { alignItems: "center", gap: spacing.xs },
-  centeredText: { textAlign: "center" },
+  centeredText: { maxWidth: 300, textAlign: "center" },
   rule: { gap: spacing.xxs, padding: spacing.md, borderRadius: cornerRadius.card },
   progress: { marginTop: spacing.xs, marginBottom: spacing.xxs },
 });

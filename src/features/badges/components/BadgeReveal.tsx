@@ -16,6 +16,8 @@ import { spacing } from "../../../theme/spacing";
 
 const GRID_WIDTH = 272;
 const MAX_MEDAL_SIZE = 176;
+const MAX_LISTED_NAME_COUNT = 8;
+const NO_BREAK_SPACE = "\u00A0";
 
 /** Reveals all new badges together. It waits for its screen's focus, so it interrupts no form. */
 export function BadgeReveal() {
@@ -35,7 +37,11 @@ export function BadgeReveal() {
     void trySave(revealedBadgeStore.update((keys) => union(keys, newKeys)));
   }
 
-  const names = newKeys.map((key) => t(`badges.names.${key}`)).join(" · ");
+  const nameList = newKeys
+    .map((key) => t(`badges.names.${key}`).replaceAll(" ", NO_BREAK_SPACE))
+    .join(`${NO_BREAK_SPACE}· `);
+  const summary =
+    newKeys.length <= MAX_LISTED_NAME_COUNT ? nameList : t("badges.reveal.manyMessage");
   const isSingle = newKeys.length === 1;
   const columnCount = Math.ceil(Math.sqrt(newKeys.length));
   const medalSize = Math.min(MAX_MEDAL_SIZE, Math.floor(GRID_WIDTH / columnCount) - spacing.xs);
@@ -43,8 +49,8 @@ export function BadgeReveal() {
   return (
     <MedalCelebration
       overline={t("badges.reveal.heading", { count: newKeys.length })}
-      title={isSingle ? names : t("badges.reveal.severalTitle")}
-      message={isSingle ? t(`badges.meanings.${firstKey}`) : names}
+      title={isSingle ? t(`badges.names.${firstKey}`) : t("badges.reveal.severalTitle")}
+      message={isSingle ? t(`badges.meanings.${firstKey}`) : summary}
       onDismiss={dismissReveal}
     >
       <View style={styles.grid}>

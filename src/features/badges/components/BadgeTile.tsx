@@ -11,23 +11,19 @@ import { useBadgeTexts } from "../hooks/useBadgeTexts";
 export function BadgeTile({ badge, onPress }: { badge: BadgeForecast; onPress(): void }) {
   const { t } = useTranslation();
   const { caption } = useBadgeTexts(badge);
-  const name = t(`badges.names.${badge.key}`);
 
   return (
     <TouchableRipple
       borderless
       role="button"
-      aria-label={t(badge.earnedAt ? "badges.earnedLabel" : "badges.lockedLabel", {
-        name,
-        caption,
-      })}
+      accessibilityHint={t(badge.earnedAt ? "badges.earnedHint" : "badges.lockedHint")}
       onPress={onPress}
       style={styles.tile}
     >
       <View style={styles.content}>
         <BadgeIcon badgeKey={badge.key} size={80} isLocked={!badge.earnedAt} />
         <Text variant="titleSmall" style={styles.name}>
-          {name}
+          {t(`badges.names.${badge.key}`)}
         </Text>
         <SecondaryText style={styles.caption}>{caption}</SecondaryText>
       </View>

@@ -30,11 +30,11 @@ function BadgeCard({ badge }: { badge: BadgeForecast }) {
     >
       <BadgeIcon badgeKey={badge.key} size={56} isLocked={!summary} />
       <View style={styles.texts}>
-        <View style={styles.header}>
-          <Text variant="titleMedium">{name}</Text>
+        <Text variant="titleMedium">{name}</Text>
+        <View style={styles.captions}>
+          <SecondaryText>{t("badges.nextBadge")}</SecondaryText>
           {summary && <SecondaryText>{caption}</SecondaryText>}
         </View>
-        <SecondaryText>{t("badges.nextBadge")}</SecondaryText>
         {badge.progress > 0 && (
           <View style={styles.progress}>
             <ProgressBar
@@ -59,10 +59,9 @@ export function NextBadgeCard() {
 const styles = StyleSheet.create({
   content: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   texts: { flex: 1 },
-  header: {
+  captions: {
     flexDirection: "row",
     flexWrap: "wrap",
-    alignItems: "baseline",
     justifyContent: "space-between",
     columnGap: spacing.xs,
   },

@@ -37,8 +37,11 @@ export function useBadgeTexts(badge: BadgeForecast): BadgeTexts {
   }
 
   if (badge.earnedAt) {
-    const date = formatDate(getLocalDate(badge.earnedAt), "yearMonthDay");
-    return { caption: date, summary: t("badges.detail.earnedOn", { date }) };
+    const date = getLocalDate(badge.earnedAt);
+    return {
+      caption: formatDate(date, "compact"),
+      summary: t("badges.detail.earnedOn", { date: formatDate(date, "yearMonthDay") }),
+    };
   }
 
   const due = badge.expectedDate ? describeDate(badge.expectedDate) : null;

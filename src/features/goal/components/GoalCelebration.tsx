@@ -31,8 +31,8 @@ function CompletedGoalDialog({ progress }: { progress: GoalProgress }) {
       message={t("goal.celebration", { metDays: metDaysText, totalBowCount })}
       onDismiss={dismissCelebration}
     >
-      <GoalBeadRing dayCount={goal.dayCount} days={progress.days} width={256}>
-        <Medal category="milestone" face={{ icon: "hands-pray" }} size={136} />
+      <GoalBeadRing dayCount={goal.dayCount} days={progress.days} width={224}>
+        <Medal category="milestone" face={{ icon: "hands-pray" }} size={120} />
       </GoalBeadRing>
     </MedalCelebration>
   );

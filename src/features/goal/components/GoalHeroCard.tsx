@@ -1,24 +1,19 @@
-import { clamp } from "es-toolkit/math";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 
 import { DawnCard } from "../../../components/DawnCard";
 import { Medal } from "../../../components/Medal";
-import { useLayoutWidth } from "../../../hooks/useLayoutWidth";
 import { dawnColors } from "../../../theme/colors";
 import { spacing } from "../../../theme/spacing";
 import { useGoalTexts } from "../hooks/useGoalTexts";
 import type { GoalProgress } from "../services/goalProgress";
 import { GoalBeadRing } from "./GoalBeadRing";
 
-const MIN_RING_WIDTH = 272;
-const MAX_RING_WIDTH = 328;
 const MAX_FONT_SCALE = 1.15;
 
 export function GoalHeroCard({ progress }: { progress: GoalProgress }) {
   const { t } = useTranslation();
-  const { width, onLayout } = useLayoutWidth();
   const { statusText, termsText, metDaysText, dateRangeText } = useGoalTexts(progress);
   const { goal, status, dayNumber, metDayCount } = progress;
   const figure = { upcoming: 1 - dayNumber, active: dayNumber, ended: metDayCount };
@@ -29,14 +24,10 @@ export function GoalHeroCard({ progress }: { progress: GoalProgress }) {
         accessible
         role="img"
         aria-label={`${statusText}, ${metDaysText}`}
-        onLayout={onLayout}
+
         style={styles.ring}
       >
-        <GoalBeadRing
-          dayCount={goal.dayCount}
-          days={progress.days}
-          width={clamp(width, MIN_RING_WIDTH, MAX_RING_WIDTH)}
-        >
+        <GoalBeadRing dayCount={goal.dayCount} days={progress.days} width="100%">
           <Text
             variant="titleMedium"
             maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -75,7 +66,7 @@ export function GoalHeroCard({ progress }: { progress: GoalProgress }) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.xs, paddingBottom: spacing.md },
+  card: { paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
   ring: { alignItems: "center", marginBottom: spacing.md },
   overline: { color: dawnColors.gold, marginBottom: spacing.xs },
   // Newsreader's figures sit high in their line.

@@ -5,29 +5,25 @@ import { Divider, Text } from "react-native-paper";
 import { OutlinedCard } from "../../../components/OutlinedCard";
 import { ProgressBar } from "../../../components/ProgressBar";
 import { SecondaryText } from "../../../components/SecondaryText";
+import { StatRow } from "../../../components/StatRow";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { spacing } from "../../../theme/spacing";
 import { useAppTheme } from "../../../theme/themes";
 import type { GoalProgress } from "../services/goalProgress";
 
-function Statistic({ value, label }: { value: number; label: string }) {
-  const { formatNumber } = useFormatters();
-  return (
-    <View accessible style={styles.statistic}>
-      <Text variant="headlineLarge">{formatNumber(value)}</Text>
-      <SecondaryText>{label}</SecondaryText>
-    </View>
-  );
-}
-
 export function GoalStatsCard({ progress }: { progress: GoalProgress }) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const { formatNumber } = useFormatters();
   const { goal, status, days, dayNumber, metDayCount, totalBowCount } = progress;
   const currentDay = status === "active" ? days[dayNumber - 1] : undefined;
   const remainingDayCount = days.filter(
     (day) => day.status === "current" || day.status === "unreached",
   ).length;
+
+  function buildStat(key: "metDays" | "bows" | "remainingDays", count: number) {
+    return { value: formatNumber(count), label: t(`goal.stats.${key}`, { count }) };
+  }
 
   return (
     <OutlinedCard contentStyle={styles.content}>
@@ -38,7 +34,12 @@ export function GoalStatsCard({ progress }: { progress: GoalProgress }) {
               {t(currentDay.status === "met" ? "goal.todayMet" : "goal.today")}
             </Text>
             <SecondaryText variant="bodyMedium">
-              {t("goal.bowProgress", { bowCount: currentDay.bowCount, target: goal.dailyBowCount })}
+              {currentDay.status === "met"
+                ? t("common.bowCount", { count: currentDay.bowCount })
+                : t("goal.bowProgress", {
+                    bowCount: currentDay.bowCount,
+                    target: goal.dailyBowCount,
+                  })}
             </SecondaryText>
           </View>
           <ProgressBar
@@ -49,16 +50,13 @@ export function GoalStatsCard({ progress }: { progress: GoalProgress }) {
           <Divider bold style={styles.divider} />
         </>
       )}
-      <View style={styles.row}>
-        <Statistic value={metDayCount} label={t("goal.stats.metDays", { count: metDayCount })} />
-        <Statistic value={totalBowCount} label={t("goal.stats.bows", { count: totalBowCount })} />
-        {currentDay && (
-          <Statistic
-            value={remainingDayCount}
-            label={t("goal.stats.remainingDays", { count: remainingDayCount })}
-          />
-        )}
-      </View>
+      <StatRow
+        stats={[
+          buildStat("metDays", metDayCount),
+          buildStat("bows", totalBowCount),
+          ...(currentDay ? [buildStat("remainingDays", remainingDayCount)] : []),
+        ]}
+      />
     </OutlinedCard>
   );
 }
@@ -73,5 +71,4 @@ const styles = StyleSheet.create({
     columnGap: spacing.xs,
   },
   divider: { marginVertical: spacing.xs },
-  statistic: { flexGrow: 1, alignItems: "center" },
 });
