@@ -95,7 +95,7 @@ test("keeps an unacknowledged profile over the phone's older one", () => {
 });
 
 test("deletes a profile that the phone has deleted", () => {
-  const { watch } = createCalibratedWatch();
+  const { watch, profile } = createCalibratedWatch();
   receiveAcknowledgement(watch);
 
   receiveContext(watch, { profiles: [], receivedProfileIds: [profile.id] });
@@ -104,7 +104,7 @@ test("deletes a profile that the phone has deleted", () => {
 });
 
 test("keeps its profile when the phone app has been reinstalled", () => {
-  const { watch } = createCalibratedWatch();
+  const { watch, profile } = createCalibratedWatch();
   receiveAcknowledgement(watch);
 
   receiveContext(watch, { profiles: [] });
@@ -113,7 +113,7 @@ test("keeps its profile when the phone app has been reinstalled", () => {
 });
 
 test("queues its profile again for a reinstalled phone app", () => {
-  const { watch } = createCalibratedWatch();
+  const { watch, profile } = createCalibratedWatch();
   receiveAcknowledgement(watch);
 
   receiveContext(watch, { profiles: [] });
