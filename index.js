@@ -10,9 +10,12 @@ import { App } from "./src/app/App";
 import { NativeDatePicker } from "./src/app/NativeDatePicker";
 import { startApp } from "./src/app/startApp";
 import { createNativeServices } from "./src/core/platform/native/createNativeServices";
+import { registerBackgroundTask } from "./src/core/platform/native/registerBackgroundTask";
 
 // A watch message can launch the app with no screen, so the services start here and not in React.
-const { store } = startApp(createNativeServices());
+const { store, loaded } = startApp(createNativeServices());
+registerBackgroundTask(loaded);
+
 const components = { Gradient: LinearGradient, DatePicker: NativeDatePicker };
 
 function Root() {
