@@ -28,7 +28,7 @@ export interface SchedulerOptions extends Pick<
  */
 export function startNotificationScheduler(
   { database, isForeground, notifications, reportError, settingsStore }: SchedulerOptions,
-  triggers: Pick<Observable<unknown>, "subscribe">[],
+  triggers: { subscribe(listener: () => void): Unsubscribe }[],
   buildPlan: () => NotificationPlan,
 ): Unsubscribe {
   const planMutex = new Mutex();
