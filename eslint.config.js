@@ -42,7 +42,7 @@ const packageZones = [
 ];
 
 module.exports = [
-  { ignores: ["**/build/", "**/dist/", "coverage/", "ios/", "android/", "vendor/"] },
+  { ignores: ["**/build/", "**/.build/", "**/dist/", "coverage/", "ios/", "android/", "vendor/"] },
   ...reactNativeConfig.map((config) =>
     config.files?.includes("**/*.ts")
       ? { ...config, files: [...config.files, "**/*.mts"] }

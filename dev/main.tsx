@@ -10,8 +10,10 @@ import { loadFonts } from "./preview/loadFonts";
 import { PreviewLayout } from "./preview/PreviewLayout";
 import { previewOptionsSchema } from "./preview/previewOptions";
 import { PreviewTools } from "./preview/PreviewTools";
+import { clearStorageAfterReset } from "./preview/resetDevices";
 import { seedSample } from "./samples/seedSample";
 
+clearStorageAfterReset();
 const options = previewOptionsSchema.parse(
   Object.fromEntries(new URLSearchParams(location.search)),
 );

@@ -1,16 +1,8 @@
 import { useState, useSyncExternalStore } from "react";
 
 import type { FakeServices } from "../fakes/createFakeServices";
-import type { SampleName } from "../samples/seedSample";
 import { ControlGroup } from "../watch/controls/ControlGroup";
-
-function resetDevices(sampleName: SampleName) {
-  const query = new URLSearchParams(location.search);
-  query.set("sample", sampleName);
-  // Clearing as the page closes leaves no time for another write.
-  window.addEventListener("pagehide", () => localStorage.clear());
-  location.replace(`?${query}`);
-}
+import { resetDevices } from "./resetDevices";
 
 export function PhoneControls({ services }: { services: FakeServices }) {
   const isOnline = useSyncExternalStore(services.isOnline.subscribe, services.isOnline.getState);

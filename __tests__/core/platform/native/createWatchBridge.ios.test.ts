@@ -19,12 +19,23 @@ function emitWatchEvent(eventName, payload?) {
 }
 
 test("treats a watch without the app as not paired", async () => {
-  WatchConnectivity.getIsWatchAppInstalled.mockResolvedValueOnce(false);
+  WatchConnectivity.getIsWatchAppInstalled
+    .mockResolvedValueOnce(false)
+    .mockResolvedValueOnce(false);
+
+  const bridge = createWatchBridge(jest.fn());
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(bridge.status.getState().isPaired).toBe(false);
+});
+
+test("reports no missing watch while the session is still activating", async () => {
+  WatchConnectivity.getIsPaired.mockResolvedValueOnce(false);
 
   const bridge = createWatchBridge(jest.fn());
   await jest.advanceTimersByTimeAsync(0);
 
-  expect(bridge.status.getState().isPaired).toBe(false);
+  expect(bridge.status.getState()).toBeNull();
 });
 
 test("refreshes the status when reachability changes", async () => {
