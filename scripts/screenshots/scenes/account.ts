@@ -66,11 +66,13 @@ export const scenes: Scene[] = [
   },
   {
     name: "account-signed-in",
+    height: 900,
     prepare: (context) =>
       signInWithNickname(context, context.language === "ko" ? "솔바람" : "Still Water"),
   },
   {
     name: "account-restoring-overfull",
+    height: 940,
     sample: "overfull",
     async prepare(context) {
       await signInWithNickname(

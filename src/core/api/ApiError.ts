@@ -1,7 +1,7 @@
 import type { ErrorCode } from "@hapjang/contracts/api/errors";
 
 /** The server's codes, and three for a request that got no usable response. */
-export type ApiErrorCode = ErrorCode | "timeout" | "unreachable" | "invalid_response";
+type ApiErrorCode = ErrorCode | "timeout" | "unreachable" | "invalid_response";
 
 export class ApiError extends Error {
   readonly code: ApiErrorCode;

@@ -44,7 +44,7 @@ export function SignInSection({ onSignedIn }: { onSignedIn(): void }) {
         <SignInButton
           key={provider}
           provider={provider}
-          loading={signIn.isPending && signIn.variables === provider}
+          loading={signIn.isPending && signIn.variables === provider && !accountChange}
           disabled={signIn.isPending || !isOnline}
           onPress={() => signIn.mutate(provider)}
         />
