@@ -1,3 +1,5 @@
+import { omit } from "es-toolkit";
+
 import { buildBowSession } from "../../dev/samples/buildSessions";
 import { startPreview } from "../../scripts/browser/startPreview";
 import { openAccountScreen, signInAs } from "../../scripts/screenshots/steps/account";
@@ -34,10 +36,13 @@ async function readPractice() {
   await openTab("Badges");
   const earnedBadges = device.phone.getByRole("button", { name: /Mar \d+, 2027$/ });
   await earnedBadges.first().waitFor();
+  const records = await device.page.evaluate(() => window.hapjang.sessionRepository.getState());
   return {
     streak,
     earnedBadges: await earnedBadges.allTextContents(),
-    records: await device.page.evaluate(() => window.hapjang.sessionRepository.getState()),
+    // A backup row holds no corrections.
+    bowSessions: records.bowSessions.map((session) => omit(session, ["corrections"])),
+    meditationSessions: records.meditationSessions,
   };
 }
 
