@@ -7,6 +7,7 @@ import { parseJson } from "../../../core/parseJson";
 import { createPracticeTracker } from "./createPracticeTracker";
 import { encodePhoneMessage } from "./encodePhoneMessage";
 import { type ContextPublisherOptions, startContextPublisher } from "./startContextPublisher";
+import { startPlaybackReporter } from "./startPlaybackReporter";
 import {
   type MessageDestinations,
   type QueuedMessage,
@@ -32,6 +33,7 @@ export function startWatchSync(options: ContextPublisherOptions & MessageDestina
   const storedSessions = createEmitter<PracticeSession>();
   const practiceTracker = createPracticeTracker(options.clock);
   const contextPublisher = startContextPublisher(options);
+  const playbackReporter = startPlaybackReporter(watchBridge, meditationPlayer);
 
   async function storeAndAcknowledge(message: QueuedMessage) {
     try {
@@ -79,6 +81,8 @@ export function startWatchSync(options: ContextPublisherOptions & MessageDestina
         break;
       case "contextRequested":
         void contextPublisher.publishContext();
+        // The watch has just reconnected, and may have missed it.
+        playbackReporter.sendLastStatus();
         break;
     }
   }
@@ -91,9 +95,7 @@ export function startWatchSync(options: ContextPublisherOptions & MessageDestina
     onPracticeChanged: practiceTracker.subscribe,
     stop: combineSubscriptions(
       watchBridge.onMessage(handleMessage),
-      meditationPlayer.onPlaybackStatus((status) =>
-        watchBridge.sendMessage(encodePhoneMessage("playbackStatusChanged", status)),
-      ),
+      playbackReporter.stop,
       contextPublisher.stop,
     ),
   };
