@@ -2,6 +2,7 @@ import { createObservable } from "../../src/core/observable";
 import type { DeviceServices } from "../../src/core/platform/DeviceServices";
 import { FakeAudioOutput } from "./FakeAudioOutput";
 import { FakeClock } from "./FakeClock";
+import { FakeFileSharing } from "./FakeFileSharing";
 import { FakeHealthStore } from "./FakeHealthStore";
 import { FakeNotifications } from "./FakeNotifications";
 import { FakeSignIn } from "./FakeSignIn";
@@ -14,6 +15,7 @@ function createDefaultServices() {
     apiBaseUrl: "",
     audioOutput: new FakeAudioOutput(),
     clock: new FakeClock(),
+    fileSharing: new FakeFileSharing(),
     generateId: (): string => crypto.randomUUID(),
     getPreferredLocales: () => ["en-US"],
     healthStore: new FakeHealthStore(),

@@ -1,6 +1,8 @@
+import { browserFileDialogs } from "../fakes/browserFileDialogs";
 import { createFakeServices, type FakeServices } from "../fakes/createFakeServices";
 import { FakeAudioOutput } from "../fakes/FakeAudioOutput";
 import { FakeClock } from "../fakes/FakeClock";
+import { FakeFileSharing } from "../fakes/FakeFileSharing";
 import { FakeSignIn } from "../fakes/FakeSignIn";
 import { FakeStorage } from "../fakes/FakeStorage";
 import { FakeTokenStorage } from "../fakes/FakeTokenStorage";
@@ -13,6 +15,7 @@ export function createPreviewServices({ now }: PreviewOptions): FakeServices {
     apiBaseUrl: import.meta.env.VITE_API_URL ?? "",
     audioOutput: new FakeAudioOutput(() => new AudioContext()),
     clock: new FakeClock({ now, timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone }),
+    fileSharing: new FakeFileSharing(browserFileDialogs),
     getPreferredLocales: () => [...navigator.languages],
     signIn: new FakeSignIn(import.meta.env.VITE_ISSUER_URL, chooseTestLogin),
     storage: new FakeStorage(createBrowserMap("hapjang.phone.")),

@@ -17,6 +17,7 @@ interface StartOptions {
   /** Where the clocks of the server and of every phone start. */
   now?: string;
   mode?: "development" | "production";
+  chromiumArguments?: string[];
 }
 
 export type DeviceOptions = Partial<Omit<PreviewOptions, "now">> & BrowserContextOptions;
@@ -46,6 +47,7 @@ function collectConsoleProblems(page: Page): string[] {
 export async function startPreview({
   now = "2027-03-10T09:00:00+09:00",
   mode = "development",
+  chromiumArguments,
 }: StartOptions = {}) {
   const clockOffsetMs = Date.parse(now) - Date.now();
   const serverProcess = fork("scripts/browser/servePreview.mts", [mode, String(clockOffsetMs)], {
@@ -58,7 +60,7 @@ export async function startPreview({
       reject(new Error(`servePreview exited with code ${code}`)),
     );
   });
-  const browser = await launchChromium().catch((error: unknown) => {
+  const browser = await launchChromium(chromiumArguments).catch((error: unknown) => {
     serverProcess.disconnect();
     throw error;
   });

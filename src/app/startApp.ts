@@ -16,6 +16,8 @@ import { startHealthPermission } from "../features/health/services/startHealthPe
 import { startHealthSync } from "../features/health/services/startHealthSync";
 import { mixStoreAtom, soundPlayerAtom } from "../features/sound/atoms";
 import { startSound } from "../features/sound/services/startSound";
+import { dataTransferAtom } from "../features/transfer/atoms";
+import { createDataTransfer } from "../features/transfer/services/createDataTransfer";
 import { watchSyncAtom } from "../features/watch/atoms";
 import { startWatchSync } from "../features/watch/services/startWatchSync";
 import { startCoreServices } from "./startCoreServices";
@@ -57,6 +59,8 @@ export function startApp(deviceServices: DeviceServices): RunningApp {
     onSessionStored: watchSync.onSessionStored,
     getLocalOnlyCounts: () => (store.get(accountAtom) ? null : store.get(backupCoverageAtom)),
   });
+
+  store.set(dataTransferAtom, createDataTransfer({ ...services, mixStore: sound.mixStore }));
 
   return {
     store,

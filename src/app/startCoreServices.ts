@@ -9,6 +9,7 @@ import {
   networkMonitorAtom,
   watchMonitorAtom,
 } from "../atoms/deviceAtoms";
+import { personalVerseStoreAtom } from "../atoms/personalVerseAtoms";
 import { practiceGoalStoreAtom } from "../atoms/practiceGoalAtoms";
 import { i18nAtom, localeAtom, settingsStoreAtom } from "../atoms/preferenceAtoms";
 import { queryClientAtom } from "../atoms/queryClientAtom";
@@ -20,6 +21,7 @@ import { combineSubscriptions } from "../core/emitter";
 import { createI18n } from "../core/i18n/createI18n";
 import type { DeviceServices } from "../core/platform/DeviceServices";
 import { createSessionRepository } from "../core/records/createSessionRepository";
+import { createPersonalVerseStore } from "../core/records/personalVerseStore";
 import { createLocalDatabase } from "../core/storage/localDatabase";
 import { startDateTracker } from "../core/time/startDateTracker";
 import { revealedBadgeKeysDefinition, sharedBadgesDefinition } from "../models/badges";
@@ -41,6 +43,7 @@ export function startCoreServices(store: AppStore, deviceServices: DeviceService
   const sharedBadgeStore = database.createValue(sharedBadgesDefinition);
   const revealedBadgeStore = database.createValue(revealedBadgeKeysDefinition);
   const practiceGoalStore = database.createValue(practiceGoalsDefinition);
+  const personalVerseStore = database.createStore(createPersonalVerseStore);
   const accountSession = createAccountSession(database, deviceServices);
   const queryClient = createQueryClient();
   const dateTracker = startDateTracker(clock, deviceServices.isForeground);
@@ -56,6 +59,7 @@ export function startCoreServices(store: AppStore, deviceServices: DeviceService
   store.set(sharedBadgeStoreAtom, sharedBadgeStore);
   store.set(revealedBadgeStoreAtom, revealedBadgeStore);
   store.set(practiceGoalStoreAtom, practiceGoalStore);
+  store.set(personalVerseStoreAtom, personalVerseStore);
   store.set(accountSessionAtom, accountSession);
   store.set(queryClientAtom, queryClient);
   store.set(dateTrackerAtom, dateTracker);
@@ -71,6 +75,7 @@ export function startCoreServices(store: AppStore, deviceServices: DeviceService
     calibrationStore,
     sharedBadgeStore,
     practiceGoalStore,
+    personalVerseStore,
     accountSession,
     queryClient,
     dateTracker,

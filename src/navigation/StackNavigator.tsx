@@ -19,6 +19,10 @@ import { LicencesScreen } from "../features/settings/screens/LicencesScreen";
 import { NotificationsScreen } from "../features/settings/screens/NotificationsScreen";
 import { PrivacyScreen } from "../features/settings/screens/PrivacyScreen";
 import { SettingsScreen } from "../features/settings/screens/SettingsScreen";
+import { DataTransferScreen } from "../features/transfer/screens/DataTransferScreen";
+import { PersonalVerseEditorScreen } from "../features/verse/screens/PersonalVerseEditorScreen";
+import { VerseCalendarScreen } from "../features/verse/screens/VerseCalendarScreen";
+import { VerseScreen } from "../features/verse/screens/VerseScreen";
 import type { StackRoutes } from "../models/routes";
 import { TabNavigator } from "./TabNavigator";
 
@@ -47,6 +51,10 @@ export function StackNavigator() {
           <Stack.Screen name="About" component={AboutScreen} />
           <Stack.Screen name="Licences" component={LicencesScreen} />
           <Stack.Screen name="LicenceDetail" component={LicenceDetailScreen} />
+          <Stack.Screen name="Verse" component={VerseScreen} />
+          <Stack.Screen name="VerseCalendar" component={VerseCalendarScreen} />
+          <Stack.Screen name="PersonalVerseEditor" component={PersonalVerseEditorScreen} />
+          <Stack.Screen name="DataTransfer" component={DataTransferScreen} />
         </>
       ) : (
         <Stack.Screen name="Welcome" component={WelcomeScreen} />

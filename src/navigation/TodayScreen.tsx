@@ -6,6 +6,7 @@ import { PracticeGoalCard } from "../features/goal/components/PracticeGoalCard";
 import { MeditationCard } from "../features/sound/components/MeditationCard";
 import { BowSummaryCard } from "../features/today/components/BowSummaryCard";
 import { QuarantineBanner } from "../features/today/components/QuarantineBanner";
+import { VerseCard } from "../features/verse/components/VerseCard";
 import { WatchBanner } from "../features/watch/components/WatchBanner";
 
 export function TodayScreen() {
@@ -18,6 +19,7 @@ export function TodayScreen() {
       <MeditationCard />
       <PracticeGoalCard />
       <NextBadgeCard />
+      <VerseCard />
     </Screen>
   );
 }

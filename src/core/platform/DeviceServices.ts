@@ -1,6 +1,7 @@
 import type { Observable } from "../observable";
 import type { AudioOutput } from "./AudioOutput";
 import type { Clock } from "./Clock";
+import type { FileSharing } from "./FileSharing";
 import type { HealthStore } from "./HealthStore";
 import type { KeyValueStorage } from "./KeyValueStorage";
 import type { Notifications } from "./Notifications";
@@ -15,6 +16,7 @@ export interface DeviceServices {
   apiBaseUrl: string;
   audioOutput: AudioOutput;
   clock: Clock;
+  fileSharing: FileSharing;
   generateId(): string;
   /** BCP 47 tags in the user's order of preference. */
   getPreferredLocales(): string[];

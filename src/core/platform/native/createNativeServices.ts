@@ -13,6 +13,7 @@ import { healthStore } from "./healthStore";
 import { keychainTokenStorage } from "./keychainTokenStorage";
 import { createNotifeeNotifications } from "./notifeeNotifications";
 import { systemClock } from "./systemClock";
+import { systemFileSharing } from "./systemFileSharing";
 
 const reportError: ReportError = (message, cause) => console.warn(message, cause);
 
@@ -23,6 +24,7 @@ export function createNativeServices(): DeviceServices {
     apiBaseUrl: getApiBaseUrl(),
     audioOutput: createAudioOutput(),
     clock: systemClock,
+    fileSharing: systemFileSharing,
     generateId: () => generateUuid(),
     getPreferredLocales: () => getLocales().map(({ languageTag }) => languageTag),
     healthStore,
