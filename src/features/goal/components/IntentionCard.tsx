@@ -5,11 +5,9 @@ import { Text } from "react-native-paper";
 import { AppIcon } from "../../../components/AppIcon";
 import { OutlinedCard } from "../../../components/OutlinedCard";
 import { SecondaryText } from "../../../components/SecondaryText";
-import { fontFamilies } from "../../../theme/fonts";
+import { SerifText } from "../../../components/SerifText";
 import { spacing } from "../../../theme/spacing";
 import { useAppTheme } from "../../../theme/themes";
-
-const HANGUL_PATTERN = /[ㄱ-ㅣ가-힣]/;
 
 export function IntentionCard({ intention }: { intention: string }) {
   const { t } = useTranslation();
@@ -23,12 +21,7 @@ export function IntentionCard({ intention }: { intention: string }) {
         <AppIcon name="lock-outline" size={16} color={colors.onSurfaceVariant} />
         <SecondaryText>{t("goal.private")}</SecondaryText>
       </View>
-      <Text
-        selectable
-        style={HANGUL_PATTERN.test(intention) ? styles.koreanText : styles.latinText}
-      >
-        {intention}
-      </Text>
+      <SerifText selectable>{intention}</SerifText>
     </OutlinedCard>
   );
 }
@@ -37,6 +30,4 @@ const styles = StyleSheet.create({
   content: { gap: spacing.xs },
   header: { flexDirection: "row", alignItems: "center", gap: spacing.xxs },
   title: { flex: 1 },
-  latinText: { fontFamily: fontFamilies.serif, fontSize: 21, lineHeight: 28 },
-  koreanText: { fontFamily: fontFamilies.koreanSerif, fontSize: 18, lineHeight: 28 },
 });
