@@ -1,0 +1,97 @@
+import type { GroupDetail } from "@hapjang/contracts/api/groups";
+import { Trans, useTranslation } from "react-i18next";
+import { StyleSheet, Text as NativeText, View } from "react-native";
+import { Text } from "react-native-paper";
+
+import { AppIcon } from "../../../components/AppIcon";
+import { DawnCard } from "../../../components/DawnCard";
+import { ProgressBar } from "../../../components/ProgressBar";
+import { useFormatters } from "../../../hooks/useFormatters";
+import { dawnColors } from "../../../theme/colors";
+import { semiBold } from "../../../theme/fonts";
+import { spacing } from "../../../theme/spacing";
+
+const RIDGE_HEIGHT = 60;
+const GROUND_HEIGHT = 32;
+
+export function GroupProgressCard({ group }: { group: GroupDetail }) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const { dailyTarget, myShare, togetherDays, total, unit } = group;
+  const textComponents = { figure: <NativeText style={semiBold} /> };
+
+  return (
+    <DawnCard ridgeHeight={RIDGE_HEIGHT} groundHeight={GROUND_HEIGHT} style={styles.card}>
+      <View style={styles.splitRow}>
+        <Text variant="bodyMedium" style={styles.text}>
+          {t("groups.detail.togetherToday")}
+        </Text>
+        {total >= dailyTarget && (
+          <View style={styles.status}>
+            <AppIcon name="check-circle" color={dawnColors.gold} size={16} />
+            <Text variant="labelLarge" style={styles.statusText}>
+              {t("groups.detail.targetFilled")}
+            </Text>
+          </View>
+        )}
+      </View>
+      <View accessible style={styles.total}>
+        <Text variant="displayMedium" maxFontSizeMultiplier={1.3} style={styles.text}>
+          {formatNumber(total)}
+        </Text>
+        <Text variant="bodyMedium" style={styles.text}>
+          {t(`groups.detail.target.${unit}`, { dailyTarget })}
+        </Text>
+      </View>
+      <View style={styles.bars}>
+        <ProgressBar
+          progress={total / dailyTarget}
+          accessibilityLabel={t("groups.detail.togetherToday")}
+          color={dawnColors.gold}
+          trackColor={dawnColors.track}
+        />
+        <View style={StyleSheet.absoluteFill}>
+          <ProgressBar
+            progress={myShare / Math.max(total, dailyTarget)}
+            accessibilityLabel={t("groups.detail.myShareLabel")}
+            color={dawnColors.text}
+            trackColor="transparent"
+          />
+        </View>
+      </View>
+      <View style={styles.splitRow}>
+        <Text variant="bodyMedium" style={styles.text}>
+          <Trans i18nKey="groups.detail.myShare" values={{ myShare }} components={textComponents} />
+        </Text>
+        <Text variant="bodyMedium" style={styles.text}>
+          <Trans
+            i18nKey="groups.detail.togetherDays"
+            count={togetherDays}
+            components={textComponents}
+          />
+        </Text>
+      </View>
+    </DawnCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: 20, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  text: { color: dawnColors.text },
+  splitRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: spacing.sm,
+  },
+  status: { flexDirection: "row", alignItems: "center", gap: spacing.xxs },
+  statusText: { color: dawnColors.gold },
+  total: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    columnGap: spacing.xs,
+    marginTop: spacing.xxs,
+  },
+  bars: { marginBottom: RIDGE_HEIGHT },
+});
