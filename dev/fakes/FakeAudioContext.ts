@@ -1,4 +1,4 @@
-import type { SoundBuffer, SoundParam } from "../../src/core/audio/webAudio";
+import { SAMPLE_RATE, type SoundBuffer, type SoundParam } from "../../src/core/audio/webAudio";
 import type { PlaybackContext } from "../../src/core/platform/AudioOutput";
 
 /** What a graph would demand of react-native-audio-api. */
@@ -98,7 +98,7 @@ class FakeNode {
 
 /** A context that renders nothing and records statistics of its graph. */
 export class FakeAudioContext implements PlaybackContext {
-  readonly sampleRate = 48_000;
+  readonly sampleRate = SAMPLE_RATE;
   readonly statistics: GraphStatistics = {
     liveNodeCount: 0,
     maxQueuedEventCount: 0,

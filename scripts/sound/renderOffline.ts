@@ -9,28 +9,29 @@ import {
   type SoundEngine,
   UPDATE_INTERVAL_SEC,
 } from "../../src/core/audio/soundEngine";
+import { SAMPLE_RATE } from "../../src/core/audio/webAudio";
 
-const DEFAULT_SAMPLE_RATE = 48_000;
 /**
  * node-web-audio-api registers each `suspend` on a worker thread without reporting completion, and
  * rejects one that arrives after `startRendering`.
  */
 const SUSPEND_REGISTRATION_DELAY_MS = 400;
 
-export function createOfflineContext(durationSec: number, sampleRate = DEFAULT_SAMPLE_RATE) {
+export function createOfflineContext(durationSec: number, sampleRate = SAMPLE_RATE) {
   return new OfflineAudioContext(2, Math.round(durationSec * sampleRate), sampleRate);
 }
 
-/** Renders `context`, and pauses every `UPDATE_INTERVAL_SEC` of audio time to call `onStep`. */
+/** Renders `context`, and pauses every `stepSec` of audio time to call `onStep`. */
 export async function renderInSteps(
   context: OfflineAudioContext,
+  stepSec: number,
   onStep: (elapsedSec: number) => void | Promise<void>,
 ): Promise<AudioBuffer> {
-  const stepCount = Math.floor(context.length / context.sampleRate / UPDATE_INTERVAL_SEC);
+  const stepCount = Math.floor(context.length / context.sampleRate / stepSec);
   const steps = range(1, stepCount).map(async (index) => {
-    await context.suspend(index * UPDATE_INTERVAL_SEC);
+    await context.suspend(index * stepSec);
     try {
-      await onStep(index * UPDATE_INTERVAL_SEC);
+      await onStep(index * stepSec);
     } finally {
       await context.resume();
     }
@@ -44,15 +45,18 @@ interface RenderOptions {
   durationSec: number;
   seed: number;
   sampleRate?: number;
+  /** Defaults to the update interval that the phone uses. */
+  stepSec?: number;
   setUp(engine: SoundEngine): void;
   onStep?(engine: SoundEngine, elapsedSec: number): void;
 }
 
-/** Renders the engine at full volume, with the update interval that the phone uses. */
+/** Renders the engine at full volume. */
 export function renderEngine({
   durationSec,
   seed,
   sampleRate,
+  stepSec = UPDATE_INTERVAL_SEC,
   setUp,
   onStep,
 }: RenderOptions): Promise<AudioBuffer> {
@@ -60,7 +64,7 @@ export function renderEngine({
   const engine = createSoundEngine(context, { seed, volume: MAX_VOLUME });
   setUp(engine);
   engine.update();
-  return renderInSteps(context, (elapsedSec) => {
+  return renderInSteps(context, stepSec, (elapsedSec) => {
     onStep?.(engine, elapsedSec);
     engine.update();
   });

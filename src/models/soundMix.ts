@@ -25,7 +25,7 @@ export const CHIME_OPTIONS = [...CHIME_KEYS, "off"] as const;
 export type ChimeOption = (typeof CHIME_OPTIONS)[number];
 
 export const END_REPEAT_OPTIONS = [1, 2, 3] as const;
-export const BELL_INTERVAL_OPTIONS_MIN = [5, 10, 15, 20, 30] as const;
+export const BELL_INTERVAL_OPTIONS_MIN = [5, 10, 15, 30] as const;
 
 const layerSettingSchema = z.object({
   key: z.enum(LAYER_KEYS),
@@ -47,7 +47,7 @@ export const soundMixSchema = z.object({
 export type SoundMix = z.infer<typeof soundMixSchema>;
 
 export const PRESET_KEYS = ["templeRain", "mountainDawn", "nightShore"] as const;
-export type PresetKey = (typeof PRESET_KEYS)[number];
+type PresetKey = (typeof PRESET_KEYS)[number];
 
 export const PRESET_MIXES: Record<PresetKey, SoundMix> = {
   templeRain: {

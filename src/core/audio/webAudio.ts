@@ -3,6 +3,8 @@
  * node-web-audio-api all implement it; docs/sound.md lists where the first deviates.
  */
 
+/** Fixed: a headset just after a call may prefer 16 kHz, too low for the filter sweeps. */
+export const SAMPLE_RATE = 48_000;
 export const RENDER_QUANTUM_LENGTH = 128;
 
 export interface SoundParam {

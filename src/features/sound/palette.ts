@@ -4,7 +4,7 @@ export const playerColors = {
   text: "#FFFFFF",
   secondaryText: "#D8EDE6",
   ring: "#8FD3C3",
-  track: "rgba(255, 255, 255, 0.18)",
+  track: "#478075",
   button: "#FFFFFF",
   onButton: "#16332E",
 };

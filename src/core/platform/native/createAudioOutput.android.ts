@@ -1,6 +1,7 @@
 import { AppRegistry } from "react-native";
 import { AudioContext } from "react-native-audio-api";
 
+import { SAMPLE_RATE } from "../../audio/webAudio";
 import { createEmitter } from "../../emitter";
 import type { AudioOutput, AudioOutputEvent } from "../AudioOutput";
 import NativeMeditationPlayback from "./NativeMeditationPlayback";
@@ -32,7 +33,7 @@ export function createAudioOutput(): AudioOutput {
       headlessTask = undefined;
       return NativeMeditationPlayback.stopService();
     },
-    createContext: () => new AudioContext(),
+    createContext: () => new AudioContext({ sampleRate: SAMPLE_RATE }),
     onEvent: events.subscribe,
   };
 }

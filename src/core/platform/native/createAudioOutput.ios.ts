@@ -1,5 +1,6 @@
 import { AudioContext, AudioManager } from "react-native-audio-api";
 
+import { SAMPLE_RATE } from "../../audio/webAudio";
 import { createEmitter } from "../../emitter";
 import type { AudioOutput, AudioOutputEvent } from "../AudioOutput";
 
@@ -47,7 +48,7 @@ export function createAudioOutput(): AudioOutput {
       hadExternalOutput = await hasExternalOutput();
     },
     deactivateSession: () => AudioManager.setAudioSessionActivity(false),
-    createContext: () => new AudioContext(),
+    createContext: () => new AudioContext({ sampleRate: SAMPLE_RATE }),
     onEvent: events.subscribe,
   };
 }

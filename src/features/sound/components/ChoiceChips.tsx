@@ -69,6 +69,7 @@ function ChoiceChip({ label, isSelected, onPress }: ChoiceChipProps) {
 const styles = StyleSheet.create({
   group: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.xs },
   touchTarget: {
+    flexGrow: 1,
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: "center",

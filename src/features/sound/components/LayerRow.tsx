@@ -27,7 +27,7 @@ const LAYER_ICONS: Record<LayerKey, IconName> = {
   drone: "sine-wave",
   bowl: "bowl-outline",
   windChime: "bell-outline",
-  knocker: "fish",
+  knocker: "gavel",
   birds: "bird",
 };
 
@@ -62,6 +62,8 @@ export function LayerRow({ layerKey }: { layerKey: LayerKey }) {
             accessible
             role="slider"
             accessibilityLabel={t("sound.volumeLabel", { name })}
+            aria-valuemin={0}
+            aria-valuemax={MAX_VOLUME}
             aria-valuenow={volume}
             tapToSeek
             step={1}

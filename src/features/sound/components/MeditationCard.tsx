@@ -64,7 +64,7 @@ export function MeditationCard() {
           />
         </View>
       </View>
-      {meditation && <RunningMeditationRow meditation={meditation} />}
+      {meditation && <RunningMeditationRow meditation={meditation} iconSize={RING_SIZE} />}
     </ListCard>
   );
 }

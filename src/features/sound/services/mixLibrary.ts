@@ -1,4 +1,5 @@
 import { idSchema } from "@hapjang/contracts/primitives";
+import { isEqual } from "es-toolkit/predicate";
 import { z } from "zod";
 
 import {
@@ -65,7 +66,9 @@ export function selectMix(library: MixLibrary, key: MixKey): MixLibrary {
 }
 
 export function editSelectedMix(library: MixLibrary, changes: MixChanges): MixLibrary {
-  return storeAndSelectMix(library, { ...getSelectedMix(library), ...changes });
+  const mix = getSelectedMix(library);
+  const editedMix = { ...mix, ...changes };
+  return isEqual(editedMix, mix) ? library : storeAndSelectMix(library, editedMix);
 }
 
 export function editLayer(library: MixLibrary, key: LayerKey, changes: LayerChanges): MixLibrary {
