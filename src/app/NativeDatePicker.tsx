@@ -1,6 +1,4 @@
 import DateTimePicker from "@react-native-community/datetimepicker";
-import { lightFormat } from "date-fns/lightFormat";
-import { parseISO } from "date-fns/parseISO";
 import { useAtomValue } from "jotai";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,6 +8,7 @@ import { localeAtom } from "../atoms/preferenceAtoms";
 import { AppButton } from "../components/AppButton";
 import { AppDialog } from "../components/AppDialog";
 import type { DatePickerProps } from "../components/PlatformComponents";
+import { getLocalDate, getLocalTime } from "../core/time/offsetDateTimes";
 import { useAppTheme } from "../theme/themes";
 
 /** Android's picker is a dialog of its own. The iOS picker is a view, so it is put in ours. */
@@ -25,19 +24,22 @@ export function NativeDatePicker({
   const { t } = useTranslation();
   const theme = useAppTheme();
   const { languageTag } = useAtomValue(localeAtom);
-  const [selection, setSelection] = useState(() =>
-    parseISO(mode === "date" ? value : `2000-01-01T${value}`),
+  const [selection, setSelection] = useState(
+    () => new Date(mode === "date" ? value : `2000-01-01T${value}:00Z`),
   );
 
   const pickerProps = {
     mode,
     value: selection,
-    minimumDate: minDate ? parseISO(minDate) : undefined,
-    maximumDate: maxDate ? parseISO(maxDate) : undefined,
+    // The values have no time zone, so the picker works in UTC.
+    timeZoneName: "UTC",
+    minimumDate: minDate ? new Date(minDate) : undefined,
+    maximumDate: maxDate ? new Date(maxDate) : undefined,
   };
 
   function confirmDate(date: Date) {
-    onConfirm(lightFormat(date, mode === "date" ? "yyyy-MM-dd" : "HH:mm"));
+    const dateTime = date.toISOString();
+    onConfirm(mode === "date" ? getLocalDate(dateTime) : getLocalTime(dateTime));
   }
 
   if (Platform.OS === "android") {

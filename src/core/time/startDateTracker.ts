@@ -1,6 +1,7 @@
 import type { LocalDate } from "@hapjang/contracts/primitives";
 import { millisecondsInMinute } from "date-fns/constants";
 
+import { combineSubscriptions } from "../emitter";
 import { createObservable, type Observable } from "../observable";
 import type { Clock } from "../platform/Clock";
 import { getCurrentDate } from "./offsetDateTimes";
@@ -9,9 +10,10 @@ export interface DateTracker extends Observable<LocalDate> {
   stop(): void;
 }
 
-/** Follows today's date. It checks on each full minute, which also catches a time zone change. */
+/** Follows today's date. It checks each minute, and notifies when the date or UTC offset changes. */
 export function startDateTracker(clock: Clock, isForeground: Observable<boolean>): DateTracker {
   const today = createObservable(getCurrentDate(clock));
+  const utcOffsetMin = createObservable(clock.getUtcOffsetMin());
   let timer: ReturnType<typeof setTimeout>;
 
   function refreshDate() {
@@ -21,6 +23,7 @@ export function startDateTracker(clock: Clock, isForeground: Observable<boolean>
       millisecondsInMinute - (clock.getNowMs() % millisecondsInMinute),
     );
     today.setState(getCurrentDate(clock));
+    utcOffsetMin.setState(clock.getUtcOffsetMin());
   }
 
   const unsubscribe = isForeground.subscribe(refreshDate);
@@ -28,7 +31,11 @@ export function startDateTracker(clock: Clock, isForeground: Observable<boolean>
 
   return {
     getState: today.getState,
-    subscribe: today.subscribe,
+    subscribe: (listener) =>
+      combineSubscriptions(
+        today.subscribe(listener),
+        utcOffsetMin.subscribe(() => listener(today.getState())),
+      ),
     stop() {
       clearTimeout(timer);
       unsubscribe();
