@@ -35,7 +35,7 @@ function Preview() {
   return (
     <PreviewLayout
       phone={<App store={app.store} components={fakeComponents} />}
-      tools={<PreviewTools services={services} />}
+      tools={<PreviewTools services={services} store={app.store} />}
     />
   );
 }

@@ -1,3 +1,5 @@
+import { createGroupSocket } from "../../src/core/api/createGroupSocket";
+import { createSocketPushGateway } from "../../src/core/api/createSocketPushGateway";
 import { browserFileDialogs } from "../fakes/browserFileDialogs";
 import { createFakeServices, type FakeServices } from "../fakes/createFakeServices";
 import { FakeAudioOutput } from "../fakes/FakeAudioOutput";
@@ -11,12 +13,16 @@ import { chooseTestLogin } from "./chooseTestLogin";
 import type { PreviewOptions } from "./previewOptions";
 
 export function createPreviewServices({ now }: PreviewOptions): FakeServices {
+  const apiBaseUrl = import.meta.env.VITE_API_URL ?? "";
+  const groupSocket = createGroupSocket(apiBaseUrl);
   const services = createFakeServices({
-    apiBaseUrl: import.meta.env.VITE_API_URL ?? "",
+    apiBaseUrl,
     audioOutput: new FakeAudioOutput(() => new AudioContext()),
     clock: new FakeClock({ now, timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone }),
     fileSharing: new FakeFileSharing(browserFileDialogs),
     getPreferredLocales: () => [...navigator.languages],
+    groupSocket,
+    pushGateway: new FakePushGateway(createSocketPushGateway(groupSocket)),
     signIn: new FakeSignIn(import.meta.env.VITE_ISSUER_URL, chooseTestLogin),
     storage: new FakeStorage(createBrowserMap("hapjang.phone.")),
     tokenStorage: new FakeTokenStorage(createBrowserMap("hapjang.keychain.")),

@@ -11,6 +11,8 @@ import {
 } from "../features/account/atoms";
 import { startAccountServices } from "../features/account/services/startAccountServices";
 import { startDigestServices } from "../features/digest/services/startDigestServices";
+import { groupServicesAtom } from "../features/groups/atoms";
+import { startGroupServices } from "../features/groups/services/startGroupServices";
 import { healthPermissionAtom, healthSyncAtom } from "../features/health/atoms";
 import { startHealthPermission } from "../features/health/services/startHealthPermission";
 import { startHealthSync } from "../features/health/services/startHealthSync";
@@ -47,6 +49,13 @@ export function startApp(deviceServices: DeviceServices): RunningApp {
   store.set(backupServiceAtom, account.backup);
   store.set(accountActionsAtom, account.actions);
 
+  const groups = startGroupServices({
+    ...services,
+    backup: account.backup,
+    isPracticing: watchSync.isPracticing,
+  });
+  store.set(groupServicesAtom, groups);
+
   const healthPermission = startHealthPermission(services);
   const healthSync = startHealthSync({ ...services, healthPermission });
   store.set(healthPermissionAtom, healthPermission);
@@ -71,6 +80,7 @@ export function startApp(deviceServices: DeviceServices): RunningApp {
       sound.stop,
       watchSync.stop,
       account.stop,
+      groups.stop,
       healthPermission.stop,
       healthSync.stop,
       digest.stop,

@@ -5,6 +5,8 @@ import { settingsAtom } from "../atoms/preferenceAtoms";
 import { AccountScreen } from "../features/account/screens/AccountScreen";
 import { PracticeGoalEditorScreen } from "../features/goal/screens/PracticeGoalEditorScreen";
 import { PracticeGoalScreen } from "../features/goal/screens/PracticeGoalScreen";
+import { BlockedMembersScreen } from "../features/groups/screens/BlockedMembersScreen";
+import { GroupDetailScreen } from "../features/groups/screens/GroupDetailScreen";
 import { HealthScreen } from "../features/health/screens/HealthScreen";
 import { AddSessionScreen } from "../features/history/screens/AddSessionScreen";
 import { SessionDetailScreen } from "../features/history/screens/SessionDetailScreen";
@@ -55,6 +57,12 @@ export function StackNavigator() {
           <Stack.Screen name="VerseCalendar" component={VerseCalendarScreen} />
           <Stack.Screen name="PersonalVerseEditor" component={PersonalVerseEditorScreen} />
           <Stack.Screen name="DataTransfer" component={DataTransferScreen} />
+          <Stack.Screen
+            name="GroupDetail"
+            component={GroupDetailScreen}
+            getId={({ params }) => params.groupId}
+          />
+          <Stack.Screen name="BlockedMembers" component={BlockedMembersScreen} />
         </>
       ) : (
         <Stack.Screen name="Welcome" component={WelcomeScreen} />

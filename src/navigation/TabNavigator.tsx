@@ -5,6 +5,7 @@ import { AppIcon, type IconName } from "../components/AppIcon";
 import { useSessionExpiryRedirect } from "../features/account/hooks/useSessionExpiryRedirect";
 import { BadgeReveal } from "../features/badges/components/BadgeReveal";
 import { BadgesScreen } from "../features/badges/screens/BadgesScreen";
+import { GroupsScreen } from "../features/groups/screens/GroupsScreen";
 import { HistoryScreen } from "../features/history/screens/HistoryScreen";
 import { SoundsScreen } from "../features/sound/screens/SoundsScreen";
 import { useNotificationNavigation } from "../hooks/useNotificationNavigation";
@@ -41,6 +42,7 @@ export function TabNavigator() {
         <Tab.Screen name="History" component={HistoryScreen} />
         <Tab.Screen name="Sounds" component={SoundsScreen} />
         <Tab.Screen name="Badges" component={BadgesScreen} />
+        <Tab.Screen name="Groups" component={GroupsScreen} />
       </Tab.Navigator>
       <BadgeReveal />
     </>

@@ -27,5 +27,5 @@ export interface SessionRepository extends Observable<PracticeRecords> {
   listEntries(): SessionEntry[];
   /** Clears `target` from each of `sentEntries` that has not changed since it was listed. */
   markSynced(target: SyncTarget, sentEntries: SessionEntry[]): Promise<void>;
-  markAllPending(target: SyncTarget): Promise<void>;
+  markAllPending(target: SyncTarget, shouldMark?: (entry: SessionEntry) => boolean): Promise<void>;
 }

@@ -113,9 +113,14 @@ export function createSessionRepository(storage: KeyValueStorage, clock: Clock):
     markSynced: (target, sentEntries) =>
       runExclusive(() => clearPendingTarget(target, sentEntries)),
 
-    markAllPending: (target) =>
+    markAllPending: (target, shouldMark = () => true) =>
       runExclusive(() =>
-        table.upsert(table.listEntries().map((entry) => markPending(entry, [target]))),
+        table.upsert(
+          table
+            .listEntries()
+            .filter(shouldMark)
+            .map((entry) => markPending(entry, [target])),
+        ),
       ),
   };
 }
