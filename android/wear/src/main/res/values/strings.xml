@@ -1,0 +1,80 @@
+<resources>
+    <string name="today">Today</string>
+    <string name="bow">Bow</string>
+    <string name="meditate">Meditate</string>
+    <string name="start">Start</string>
+    <string name="done">Done</string>
+    <string name="yes">Yes</string>
+    <string name="no">No</string>
+    <string name="target">Target</string>
+    <string name="lower_target">Lower target</string>
+    <string name="raise_target">Raise target</string>
+    <string name="calibrate">Calibrate</string>
+    <string name="recalibrate">Recalibrate</string>
+    <string name="join_palms">Join your palms</string>
+    <string name="hold_until_tap">Hold until you feel a tap</string>
+    <string name="of_target">of %1$s</string>
+    <string name="count_of_target">%1$s of %2$s</string>
+    <string name="subtract_bow">−1 bow</string>
+    <string name="add_bow">+1 bow</string>
+    <string name="pause">Pause</string>
+    <string name="paused">Paused</string>
+    <string name="resume">Resume</string>
+    <string name="finish">Finish</string>
+    <string name="recovered">Your count is safe</string>
+    <string name="continue_session">Continue</string>
+    <string name="save">Save</string>
+    <string name="prompt">Are you bowing?</string>
+    <string name="target_reached">Target reached</string>
+    <string name="saved">Saved</string>
+    <string name="saved_after_rest">Saved after a rest</string>
+    <string name="heart_rate">%1$d bpm</string>
+    <string name="continue_in_new_session">Continue in a new session</string>
+    <string name="hold_three_seconds">Hold still for 3 seconds</string>
+    <string name="bow_three_times">Bow three times</string>
+    <string name="bow_as_usual">Just as you usually do</string>
+    <string name="calibration_progress">%1$d of 3 bows recorded</string>
+    <string name="calibration_saved">Calibration saved</string>
+    <string name="calibration_saved_hint">Counting now follows\nthe way you bow</string>
+    <string name="calibration_failed">Not recognised, retry</string>
+    <string name="calibration_failed_hint">Bow the same way\nall three times</string>
+    <string name="retry">Retry</string>
+    <string name="remaining">%1$s remaining</string>
+    <string name="no_sound">No sound</string>
+    <string name="volume">Volume %1$d</string>
+    <string name="end">End</string>
+    <string name="end_meditation">End meditation?</string>
+    <string name="meditation_complete">Complete</string>
+    <string name="time_sat">meditated</string>
+    <string name="complication">Open Hapjang. Bows today: %1$s</string>
+    <string name="complication_name">Bows today</string>
+    <string name="subtract_minute">−1 minute</string>
+    <string name="add_minute">+1 minute</string>
+    <string name="lower_volume">Lower volume</string>
+    <string name="raise_volume">Raise volume</string>
+    <string name="practice_in_progress">Practice in progress</string>
+    <string name="storage_full">Storage full</string>
+    <string name="heart_rate_off">Heart rate is off</string>
+    <string name="heart_rate_off_hint">Bows are still counted.\nTo record heart rate,\nallow it in Settings.</string>
+    <string name="notifications_off">Notifications off</string>
+    <string name="notifications_off_hint">Sessions keep running,\nbut your watch face\nwon’t show their icon.</string>
+    <string name="settings">Settings</string>
+    <string name="ok">OK</string>
+
+    <plurals name="unclear_motions">
+        <item quantity="one">%1$d motion was unclear</item>
+        <item quantity="other">%1$d motions were unclear</item>
+    </plurals>
+    <plurals name="prompt_review">
+        <item quantity="one">Count it as a bow?</item>
+        <item quantity="other">Count them as bows?</item>
+    </plurals>
+    <plurals name="minute_unit">
+        <item quantity="one">minute</item>
+        <item quantity="other">minutes</item>
+    </plurals>
+    <plurals name="minutes_left">
+        <item quantity="one">minute left</item>
+        <item quantity="other">minutes left</item>
+    </plurals>
+</resources>
