@@ -1,5 +1,6 @@
 import { createGroupSocket } from "../../src/core/api/createGroupSocket";
 import { createSocketPushGateway } from "../../src/core/api/createSocketPushGateway";
+import { FakePushGateway } from "../FakePushGateway";
 import { browserFileDialogs } from "../fakes/browserFileDialogs";
 import { createFakeServices, type FakeServices } from "../fakes/createFakeServices";
 import { FakeAudioOutput } from "../fakes/FakeAudioOutput";
