@@ -74,5 +74,6 @@ module.exports = {
     "{src,contracts/src,server/src,watch/typescript}/**/*.{ts,tsx}",
     "!**/*.d.ts",
   ],
+  coverageThreshold: { global: { lines: 92 } },
   coverageReporters: ["text-summary", "lcov"],
 };
