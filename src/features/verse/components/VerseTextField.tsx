@@ -16,7 +16,10 @@ export function VerseTextField({ control }: { control: Control<PersonalVerse> })
   const placeholder = t("verse.editor.placeholder");
   const length = countCharacters(field.value.trim());
   const lengths = { length, maxLength: MAX_PERSONAL_VERSE_LENGTH };
-  const errorMessage = length === 0 ? t("verse.editor.empty") : t("verse.editor.tooLong", lengths);
+  const errorMessage =
+    fieldState.error?.type === "too_small"
+      ? t("verse.editor.empty")
+      : t("verse.editor.tooLong", lengths);
 
   return (
     <TextField

@@ -30,9 +30,9 @@ export function VerseCalendarScreen({ navigation }: ScreenProps<"VerseCalendar">
   const personalText = personalVerses.get(selectedDate);
   const verseMark = {
     label: t("verse.calendar.mark"),
-    fillColor: colors.primaryContainer,
-    textColor: colors.onPrimaryContainer,
-    dotColor: colors.primary,
+    fillColor: colors.bowingContainer,
+    textColor: colors.bowing,
+    dotColor: colors.bowing,
   };
 
   return (

@@ -27,28 +27,28 @@ export interface VerseEntry extends Record<Language, { text: string; explanation
   reference: string | null;
 }
 
-/** The order of the keys staggers the works, so changing it moves verses to other dates. */
+/** The key order sets each work's phase. In this order, no work falls on consecutive days. */
 export const ENTRIES_BY_WORK = {
   dhammapada,
   caigentan,
   suttaNipata,
-  seongaGwigam,
-  udana,
   fortyTwoSections,
+  gyeChosimHaginMun,
+  seongaGwigam,
   beopseongGe,
-  diamondSutra,
-  theragatha,
-  xinxinMing,
   susimGyeol,
+  zhengdaoGe,
+  udana,
+  balsimSuhaengJang,
   bowangSammaeRon,
   heartSutra,
+  xinxinMing,
+  platformSutra,
   samantabhadraVows,
   therigatha,
-  platformSutra,
-  balsimSuhaengJang,
+  theragatha,
   bequeathedTeachingSutra,
-  zhengdaoGe,
-  gyeChosimHaginMun,
+  diamondSutra,
 } satisfies Record<string, VerseEntry[]>;
 
 export type WorkKey = keyof typeof ENTRIES_BY_WORK;
