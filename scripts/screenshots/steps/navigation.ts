@@ -1,6 +1,6 @@
 import type { TFunction } from "i18next";
 
-import type { TabParamList } from "../../../src/models/routes";
+import type { TabRoutes } from "../../../src/models/routes";
 import type { PreviewDevice } from "../../browser/startPreview";
 
 type Phone = Pick<PreviewDevice, "phone">;
@@ -24,7 +24,7 @@ export function fillField({ phone }: Phone, label: string, text: string) {
   return phone.getByRole("textbox", { name: label }).fill(text);
 }
 
-export function openTab({ phone, t }: TranslatedDevice, tabName: keyof TabParamList) {
+export function openTab({ phone, t }: TranslatedDevice, tabName: keyof TabRoutes) {
   return phone.getByRole("tab", { name: t(`common.tabs.${tabName}`) }).click();
 }
 
