@@ -1,7 +1,5 @@
-import { z } from "zod";
-
 import { countCharacters } from "./text";
-import { hasControlCharacter, normalizeUserText } from "./userText";
+import { hasControlCharacter, normalizeUserText, userTextSchema } from "./userText";
 
 export const MIN_NICKNAME_LENGTH = 2;
 export const MAX_NICKNAME_LENGTH = 12;
@@ -31,12 +29,9 @@ export function findNicknameViolation(text: string): keyof typeof MESSAGE_BY_VIO
   return isLengthValid ? null : "length";
 }
 
-export const nicknameSchema = z
-  .string()
-  .overwrite(normalizeUserText)
-  .superRefine((nickname, context) => {
-    const violation = findNicknameViolation(nickname);
-    if (violation) {
-      context.addIssue(MESSAGE_BY_VIOLATION[violation]);
-    }
-  });
+export const nicknameSchema = userTextSchema.superRefine((nickname, context) => {
+  const violation = findNicknameViolation(nickname);
+  if (violation) {
+    context.addIssue(MESSAGE_BY_VIOLATION[violation]);
+  }
+});

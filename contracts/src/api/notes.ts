@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { idSchema, localDateSchema } from "../primitives";
 import { countCharacters } from "../text";
-import { hasControlCharacter, normalizeUserText } from "../userText";
+import { hasControlCharacter, userTextSchema } from "../userText";
 import { defineEndpoint } from "./endpoint";
 import { memberIdentitySchema } from "./members";
 
@@ -10,9 +10,7 @@ export const MAX_NOTE_LENGTH = 100;
 /** Fits the longest emoji in every position, and bounds stacks of combining marks. */
 const MAX_NOTE_CODE_UNITS = MAX_NOTE_LENGTH * 16;
 
-export const noteTextSchema = z
-  .string()
-  .overwrite(normalizeUserText)
+export const noteTextSchema = userTextSchema
   .min(1, "must have visible characters")
   .refine((text) => !hasControlCharacter(text), "must not contain a control character")
   .refine(
