@@ -10,17 +10,18 @@ internal class SnapshotStore(private val directory: File) {
 
     fun read(): String? = if (snapshotFile.exists()) snapshotFile.readText() else null
 
-    fun save(text: String) = writeAtomically(snapshotFile, text)
-
-    /** The name depends on [text], so that repeated launches keep one copy of the same snapshot. */
-    fun quarantine(text: String) = writeAtomically(File(directory, "unreadable-${text.hashCode().toUInt()}.json"), text)
-
-    private fun writeAtomically(file: File, text: String) {
-        val temporaryFile = File(directory, "${file.name}.tmp")
+    fun save(text: String) {
+        val temporaryFile = File(directory, "snapshot.json.tmp")
         temporaryFile.outputStream().use { stream ->
             stream.write(text.encodeToByteArray())
             stream.fd.sync()
         }
-        Files.move(temporaryFile.toPath(), file.toPath(), StandardCopyOption.ATOMIC_MOVE)
+        Files.move(temporaryFile.toPath(), snapshotFile.toPath(), StandardCopyOption.ATOMIC_MOVE)
+    }
+
+    /** Renames the file after a hash of its [text]. Unlike a copy, that works with full storage. */
+    fun quarantine(text: String) {
+        val quarantineFile = File(directory, "unreadable-${text.hashCode().toUInt()}.json")
+        Files.move(snapshotFile.toPath(), quarantineFile.toPath(), StandardCopyOption.ATOMIC_MOVE)
     }
 }

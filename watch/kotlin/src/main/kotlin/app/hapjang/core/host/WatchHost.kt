@@ -2,12 +2,14 @@ package app.hapjang.core.host
 
 import app.hapjang.core.ClockReading
 import app.hapjang.core.Feedback
+import app.hapjang.core.PhoneMessage
 import app.hapjang.core.TodayTotal
 import app.hapjang.core.WatchEffect
 import app.hapjang.core.WatchEvent
 import app.hapjang.core.WatchState
 import app.hapjang.core.WatchView
 import app.hapjang.core.computeTodayTotal
+import app.hapjang.core.decodePhoneMessage
 import app.hapjang.core.encodeSnapshot
 import app.hapjang.core.getWatchView
 import app.hapjang.core.reduceWatch
@@ -36,14 +38,19 @@ class WatchHost(
     fun dispatch(event: WatchEvent): HostOutput {
         val clock = readClock()
         val transition = reduceWatch(state, event, clock)
-        val acknowledgedEntries = state.outbox - transition.state.outbox.toSet()
         state = transition.state
         transition.effects.forEach(::runEffect)
-        acknowledgedEntries.forEach { phone.removeTransfer(it.messageId) }
+        if (event is WatchEvent.MessageReceived) removeAcknowledgedTransfer(event.text)
         if (isSaveFailing && event == WatchEvent.Ticked) {
             runEffect(WatchEffect.SaveSnapshot(encodeSnapshot(state.toStoredState(), clock)))
         }
         return HostOutput(getWatchView(state, clock), state.computeTodayTotal(clock), isSaveFailing)
+    }
+
+    /** Does not consult the outbox: a transfer outlives its entry if the process ends before the removal. */
+    private fun removeAcknowledgedTransfer(messageText: String) {
+        val message = decodePhoneMessage(messageText)
+        if (message is PhoneMessage.Acknowledged) phone.removeTransfer(message.messageId)
     }
 
     private fun runEffect(effect: WatchEffect) = when (effect) {

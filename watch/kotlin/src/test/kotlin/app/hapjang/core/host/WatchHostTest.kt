@@ -19,6 +19,7 @@ import kotlin.test.assertEquals
 import kotlin.test.assertTrue
 
 private const val SESSION_ID = "00000000-0000-4000-8000-000000000001"
+private const val ACKNOWLEDGEMENT_TEXT = """{"version":1,"type":"acknowledged","messageId":"$SESSION_ID"}"""
 private val CLOCK = ClockReading(epochMs = 1_804_622_400_000, monotonicMs = 900_000, utcOffsetMin = 540)
 private val RECOVERED_SCREEN = WatchScreen.BowSession(BowSessionStatus.RECOVERED, count = 1, target = 108)
 
@@ -76,7 +77,18 @@ class WatchHostTest {
         val host = createHost()
         host.launchAndPress(BOW, START, PLUS, PAUSE, FINISH)
 
-        host.dispatch(WatchEvent.MessageReceived("""{"version":1,"type":"acknowledged","messageId":"$SESSION_ID"}"""))
+        host.dispatch(WatchEvent.MessageReceived(ACKNOWLEDGEMENT_TEXT))
+
+        assertEquals(emptySet(), phone.pendingIds)
+    }
+
+    @Test
+    fun `removes an acknowledged transfer that is no longer in the outbox`() {
+        phone.pendingIds += SESSION_ID
+        val host = createHost()
+        host.launch()
+
+        host.dispatch(WatchEvent.MessageReceived(ACKNOWLEDGEMENT_TEXT))
 
         assertEquals(emptySet(), phone.pendingIds)
     }
