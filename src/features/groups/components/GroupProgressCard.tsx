@@ -93,5 +93,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.xs,
     marginTop: spacing.xxs,
   },
-  bars: { marginBottom: RIDGE_HEIGHT },
+  bars: { marginTop: spacing.xxs, marginBottom: RIDGE_HEIGHT },
 });

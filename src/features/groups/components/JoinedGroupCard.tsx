@@ -3,7 +3,6 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { AppIcon } from "../../../components/AppIcon";
 import { OutlinedCard } from "../../../components/OutlinedCard";
 import { ProgressBar } from "../../../components/ProgressBar";
 import { SecondaryText } from "../../../components/SecondaryText";
@@ -28,10 +27,7 @@ export function JoinedGroupCard({ group, hasTodayProgress }: JoinedGroupCardProp
       onPress={() => navigation.navigate("GroupDetail", { groupId: group.id })}
       contentStyle={styles.content}
     >
-      <GroupSummary
-        group={group}
-        trailing={<AppIcon name="chevron-right" color={colors.onSurfaceVariant} />}
-      />
+      <GroupSummary group={group} />
       {hasTodayProgress && (
         <>
           <View style={styles.figures}>

@@ -6,7 +6,9 @@ import { StyleSheet, View } from "react-native";
 import { AppButton } from "../../../components/AppButton";
 import { AppDialog } from "../../../components/AppDialog";
 import { ListRow } from "../../../components/ListRow";
+import { SecondaryText } from "../../../components/SecondaryText";
 import { spacing } from "../../../theme/spacing";
+import { useToneColors } from "../../../theme/tones";
 import { useBlockMutations } from "../hooks/useBlockMutations";
 import { getMemberName } from "../services/groupNames";
 import type { GroupMember } from "./MemberRow";
@@ -24,6 +26,7 @@ export function MemberOptionsDialog({ member, note, onClose }: MemberOptionsDial
   const { blockMutation, unblockMutation } = useBlockMutations();
   const [reportSubject, setReportSubject] = useState<"note" | "nickname" | null>(null);
   const blockAction = member.isBlocked ? "unblock" : "block";
+  const blockColors = useToneColors(member.isBlocked ? "primary" : "error");
 
   function toggleBlock() {
     const mutation = member.isBlocked ? unblockMutation : blockMutation;
@@ -56,14 +59,19 @@ export function MemberOptionsDialog({ member, note, onClose }: MemberOptionsDial
             onPress={() => setReportSubject("nickname")}
           />
         )}
-        <ListRow
-          icon={member.isBlocked ? "account-check-outline" : "account-cancel-outline"}
-          tone={member.isBlocked ? "meditation" : "error"}
-          title={t(`groups.${blockAction}.action`)}
-          description={t(`groups.${blockAction}.description`)}
-          onPress={toggleBlock}
-        />
       </View>
+      <AppButton
+        mode="contained-tonal"
+        icon={member.isBlocked ? "account-check-outline" : "account-cancel-outline"}
+        buttonColor={blockColors.backgroundColor}
+        textColor={blockColors.color}
+        onPress={toggleBlock}
+      >
+        {t(`groups.${blockAction}.action`)}
+      </AppButton>
+      <SecondaryText style={styles.description}>
+        {t(`groups.${blockAction}.description`)}
+      </SecondaryText>
     </AppDialog>
   );
 }
@@ -71,4 +79,5 @@ export function MemberOptionsDialog({ member, note, onClose }: MemberOptionsDial
 const styles = StyleSheet.create({
   // Cancels the rows' own padding, so that they align with the dialog's title.
   options: { marginHorizontal: -spacing.md },
+  description: { textAlign: "center" },
 });

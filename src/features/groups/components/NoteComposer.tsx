@@ -61,46 +61,48 @@ export function NoteComposer({ groupId, hasPostedToday, isOffline }: NoteCompose
 
   return (
     <View style={styles.composer}>
-      <View style={styles.row}>
-        <TextInput
-          multiline
-          // Otherwise iOS does not scroll a multiline field clear of the keyboard.
-          scrollEnabled={false}
-          submitBehavior="blurAndSubmit"
-          returnKeyType="done"
-          aria-label={t("groups.notes.label")}
-          aria-disabled={hasPostedToday}
-          editable={isEditable}
-          placeholder={t(hasPostedToday ? "groups.notes.posted" : "groups.notes.placeholder")}
-          placeholderTextColor={colors.onSurfaceVariant}
-          cursorColor={colors.primary}
-          value={field.value}
-          onChangeText={field.onChange}
-          style={[styles.input, { color: colors.onSurface }]}
-        />
-        {!hasPostedToday && (
-          <SecondaryText>
-            {characterCount}/{MAX_NOTE_LENGTH}
-          </SecondaryText>
-        )}
-        <AppIconButton
-          icon={hasPostedToday ? "check" : "send"}
-          mode="contained-tonal"
-          size={20}
-          iconColor={colors.primary}
-          containerColor={colors.primaryContainer}
-          accessibilityLabel={t("groups.notes.post")}
-          disabled={!canPost}
-          loading={postMutation.isPending}
-          onPress={handleSubmit(({ text }) => postMutation.mutate(text))}
-        />
-      </View>
+      <TextInput
+        multiline
+        // The field grows with its text, and the screen does the scrolling.
+        scrollEnabled={false}
+        submitBehavior="blurAndSubmit"
+        returnKeyType="done"
+        aria-label={t("groups.notes.label")}
+        aria-disabled={hasPostedToday}
+        editable={isEditable}
+        placeholder={t(hasPostedToday ? "groups.notes.posted" : "groups.notes.placeholder")}
+        placeholderTextColor={colors.onSurfaceVariant}
+        cursorColor={colors.primary}
+        value={field.value}
+        onChangeText={field.onChange}
+        style={[styles.input, { color: colors.onSurface, backgroundColor: colors.surfaceVariant }]}
+      />
       {fieldState.error && (
         <Text role="alert" aria-live="polite" variant="bodySmall" style={{ color: colors.error }}>
           {fieldState.error.message}
         </Text>
       )}
-      {isOffline && !hasPostedToday && <SecondaryText>{t("groups.notes.offline")}</SecondaryText>}
+      {!hasPostedToday && (
+        <View style={styles.footer}>
+          {isOffline && (
+            <SecondaryText style={styles.hint}>{t("groups.notes.offline")}</SecondaryText>
+          )}
+          <SecondaryText>
+            {characterCount}/{MAX_NOTE_LENGTH}
+          </SecondaryText>
+          <AppIconButton
+            icon="send"
+            mode="contained-tonal"
+            size={20}
+            iconColor={colors.primary}
+            containerColor={colors.primaryContainer}
+            accessibilityLabel={t("groups.notes.post")}
+            disabled={!canPost}
+            loading={postMutation.isPending}
+            onPress={handleSubmit(({ text }) => postMutation.mutate(text))}
+          />
+        </View>
+      )}
       <DiscardChangesGuard hasUnsavedChanges={characterCount > 0 && !hasPostedToday} />
     </View>
   );
@@ -111,13 +113,19 @@ function countNoteCharacters(text: string): number {
 }
 
 const styles = StyleSheet.create({
-  composer: { gap: spacing.xxs, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-  row: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  composer: { gap: spacing.xs, padding: spacing.md },
   input: {
     ...fonts.bodyLarge,
-    flex: 1,
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: 0,
+    borderRadius: spacing.sm,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.sm,
   },
+  footer: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    gap: spacing.sm,
+  },
+  hint: { flex: 1 },
 });
