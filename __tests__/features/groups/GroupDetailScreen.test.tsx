@@ -1,0 +1,244 @@
+import { act, screen, userEvent } from "@testing-library/react-native";
+
+import {
+  buildGroupDetail,
+  buildGroupList,
+  buildMember,
+  buildNote,
+} from "../../../dev/samples/buildGroups";
+import { accountSessionAtom } from "../../../src/atoms/accountAtoms";
+import { ACCOUNT, openJoinedGroup, pressButton, setUpFakeApi } from "../../support/groupScreens";
+import { renderApp } from "../../support/renderApp";
+
+const self = buildMember("Still Water", { uid: ACCOUNT.uid, streak: 0, metToday: false });
+const lotus = buildMember("Lotus");
+const GROUP = buildGroupDetail([lotus, self]);
+const DETAIL_ROUTE = `GET /groups/${GROUP.id}`;
+const NOTE_ROUTE = `POST /groups/${GROUP.id}/notes`;
+const MEMBERSHIP_PATH = `/groups/${GROUP.id}/membership`;
+
+const api = setUpFakeApi();
+
+function setGroup(fields = {}) {
+  api.setResponse(DETAIL_ROUTE, { ...GROUP, ...fields });
+}
+
+function emitSocketEvent({ services }, event) {
+  return act(async () => services.groupSocket.emitEvent(event));
+}
+
+function getNoteBox() {
+  return screen.getByLabelText("Your note");
+}
+
+async function postNote(text: string) {
+  await userEvent.paste(getNoteBox(), text);
+  await pressButton("Post note");
+}
+
+beforeEach(() => {
+  api.setResponse("GET /groups", buildGroupList({ joined: [GROUP] }));
+  setGroup();
+});
+
+test("shows the total, the target, the user's share and the together-days", async () => {
+  await openJoinedGroup();
+
+  for (const text of ["192", "of 216 bows", "My share 84", "14 days together"]) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+});
+
+test("names each member's streak and status for screen readers", async () => {
+  await openJoinedGroup();
+
+  expect(screen.getByLabelText("Lotus, 14-day streak, Finished today")).toBeOnTheScreen();
+  expect(
+    screen.getByLabelText("Still Water (you), No streak yet, Not finished yet"),
+  ).toBeOnTheScreen();
+});
+
+test("refetches when the socket reconnects", async () => {
+  const app = await openJoinedGroup();
+  setGroup({ total: 216 });
+
+  await emitSocketEvent(app, { name: "subscribed" });
+
+  expect(await screen.findByText("Target filled")).toBeOnTheScreen();
+});
+
+describe("the note box", () => {
+  test("is absent in a silent group", async () => {
+    setGroup({ kind: "silent", badgeKey: null });
+
+    await openJoinedGroup();
+
+    expect(screen.queryByLabelText("Your note")).toBeNull();
+  });
+
+  test("is disabled after a post, even when the refetch fails", async () => {
+    await openJoinedGroup();
+    api.setResponse(NOTE_ROUTE, buildNote(self, "Slow today."));
+    api.setError(DETAIL_ROUTE, "service_unavailable");
+
+    await postNote("Slow today.");
+
+    expect(await screen.findByText("Slow today.")).toBeOnTheScreen();
+    expect(getNoteBox()).toBeDisabled();
+  });
+
+  test("is disabled after a 409", async () => {
+    await openJoinedGroup();
+    api.setError(NOTE_ROUTE, "note_already_posted");
+    api.setError(DETAIL_ROUTE, "service_unavailable");
+
+    await postNote("Again.");
+
+    expect(await screen.findByText("You’ve already left a note today.")).toBeOnTheScreen();
+    expect(getNoteBox()).toBeDisabled();
+  });
+
+  test("keeps a refused note and says why", async () => {
+    await openJoinedGroup();
+    api.setError(NOTE_ROUTE, "text_not_allowed");
+
+    await postNote("Unkind words");
+
+    expect(await screen.findByText(/a word we don’t allow/)).toBeOnTheScreen();
+    expect(getNoteBox()).toHaveDisplayValue("Unkind words");
+  });
+
+  test("counts an emoji as one character", async () => {
+    await openJoinedGroup();
+
+    await userEvent.paste(getNoteBox(), "🙏🏽".repeat(100));
+
+    expect(screen.getByText("100/100")).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Post note" })).toBeEnabled();
+  });
+
+  test.each([
+    ["101 characters", "a".repeat(101), "Use up to 100 characters."],
+    ["a control character", "a\u0007", /can’t be shown/],
+  ])("refuses %s without a request", async (_name, text, expectedMessage) => {
+    await openJoinedGroup();
+
+    await postNote(text);
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+    expect(api.getRequestBodies(NOTE_ROUTE)).toEqual([]);
+  });
+
+  test("cannot post while offline", async () => {
+    const { services } = await openJoinedGroup();
+    await userEvent.paste(getNoteBox(), "Slow today.");
+
+    await act(async () => services.isOnline.setState(false));
+
+    expect(screen.getByRole("button", { name: "Post note" })).toBeDisabled();
+  });
+
+  test("asks before a draft is discarded", async () => {
+    await openJoinedGroup();
+    await userEvent.paste(getNoteBox(), "Slow");
+
+    await pressButton("Back");
+
+    expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
+  });
+});
+
+describe("alerts", () => {
+  test.each([
+    ["Mute alerts", true, "Unmute alerts"],
+    ["Unmute alerts", false, "Mute alerts"],
+  ])("%s stores isMuted: %s", async (label, isMuted, expectedLabel) => {
+    setGroup({ isMuted: !isMuted });
+    await openJoinedGroup();
+    api.setResponse(`PATCH ${MEMBERSHIP_PATH}`);
+    setGroup({ isMuted });
+
+    await pressButton(label);
+
+    expect(await screen.findByRole("button", { name: expectedLabel })).toBeOnTheScreen();
+    expect(api.getRequestBodies(`PATCH ${MEMBERSHIP_PATH}`)).toEqual([{ isMuted }]);
+  });
+
+  test("lead to the phone's settings when the permission is denied", async () => {
+    const { notifications } = (await openJoinedGroup()).services;
+    await act(async () => notifications.permission.setState("denied"));
+
+    await pressButton("Turn on");
+
+    expect(notifications.systemSettingsOpenCount).toBe(1);
+  });
+});
+
+describe("the membership", () => {
+  test("ends after a confirmation, and the list shows again despite a draft", async () => {
+    await openJoinedGroup();
+    await userEvent.paste(getNoteBox(), "Slow");
+    api.setResponse(`DELETE ${MEMBERSHIP_PATH}`);
+    api.setResponse("GET /groups", buildGroupList());
+
+    await pressButton("Leave group");
+    await pressButton("Leave");
+
+    expect(await screen.findByText("Practise in good company")).toBeOnTheScreen();
+  });
+
+  test.each([
+    [false, "You’re no longer in this group"],
+    [true, "This account is suspended"],
+  ])("that the server ended is explained (isSuspended: %s)", async (isSuspended, expectedTitle) => {
+    const app = await openJoinedGroup();
+    api.setError(DETAIL_ROUTE, "not_member");
+    api.setResponse("GET /account", { ...ACCOUNT, isSuspended });
+
+    await emitSocketEvent(app, { name: "group:progress", groupId: GROUP.id });
+
+    expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+    expect(screen.queryByText("Lotus")).toBeNull();
+  });
+
+  test("takes a new nickname after a moderator's reset", async () => {
+    setGroup({ members: [{ ...self, nickname: null }] });
+    await openJoinedGroup();
+    api.setResponse("PATCH /account", { ...ACCOUNT, nickname: "Heron" });
+    await pressButton(/Choose a nickname/);
+    await userEvent.paste(screen.getByLabelText("Nickname"), "Heron");
+    setGroup({ members: [{ ...self, nickname: "Heron" }] });
+
+    await pressButton("Save");
+
+    expect(await screen.findByText("Heron (you)")).toBeOnTheScreen();
+  });
+});
+
+test("opens the Account screen when the socket's token is refused", async () => {
+  const app = await openJoinedGroup();
+
+  await emitSocketEvent(app, { name: "tokenRefused", token: "token" });
+
+  expect(await screen.findByText(/^You were signed out/)).toBeOnTheScreen();
+});
+
+test("removes the group from the screen at sign-out", async () => {
+  const { store } = await openJoinedGroup();
+
+  await act(() => store.get(accountSessionAtom).endSession());
+
+  await screen.findByText("Sign in to continue");
+  expect(screen.queryByText("Lotus")).toBeNull();
+});
+
+test("offers sign-in when an alert is tapped while signed out", async () => {
+  const { notifications } = (await renderApp()).services;
+
+  await act(async () =>
+    notifications.pendingDestination.setState({ screen: "GroupDetail", groupId: GROUP.id }),
+  );
+  await pressButton("Sign in");
+
+  expect(await screen.findByRole("button", { name: "Sign in with Google" })).toBeOnTheScreen();
+});
