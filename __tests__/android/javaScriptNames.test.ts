@@ -3,6 +3,7 @@ import glyphMap from "@react-native-vector-icons/material-design-icons/glyphmaps
 import { kebabCase } from "es-toolkit";
 
 import appConfig from "../../app.json";
+import { codegenConfig } from "../../package.json";
 import { findCaptures, listCopiedFonts, listResources, readProjectFile } from "./androidProject";
 
 function readPhoneSource(file: string): string {
@@ -25,6 +26,18 @@ test.each([
 
   expect(readAdapterSource(adapterFile)).toContain(`HEADLESS_TASK_KEY = "${taskKey}"`);
 });
+
+test.each(["createAudioOutput", "createWatchBridge"])(
+  "MainApplication registers the TurboModule that %s imports",
+  (adapterName) => {
+    const [specName] = findCaptures(readAdapterSource(`${adapterName}.android.ts`), /from "\.\/(Native\w+)"/g);
+
+    const source = readPhoneSource("MainApplication.kt");
+
+    expect(source).toContain(`import ${codegenConfig.android.javaPackageName}.${specName}Spec`);
+    expect(source).toContain(`TurboModulePackage(${specName}Spec.NAME`);
+  },
+);
 
 test("the phone app has a font file for each family of the theme", () => {
   const families = findCaptures(readProjectFile("src/theme/fonts.ts"), /: "(\w+-\w+)"/g);
