@@ -1,3 +1,4 @@
+import { daysInWeek } from "date-fns/constants";
 import { atom } from "jotai/vanilla";
 
 import { computeDayStats, getDayStat } from "../core/records/dayStats";
@@ -16,7 +17,7 @@ export const todayStatAtom = atom((get) => getDayStat(get(dayStatsAtom), get(tod
 
 /** The seven days that end today, oldest first. */
 export const weekStatsAtom = atom((get) =>
-  listDatesEndingAt(get(todayAtom), 7).map((date) => getDayStat(get(dayStatsAtom), date)),
+  listDatesEndingAt(get(todayAtom), daysInWeek).map((date) => getDayStat(get(dayStatsAtom), date)),
 );
 
 export const streakAtom = atom((get) => computeStreak(get(dayStatsAtom), get(todayAtom)));

@@ -83,6 +83,10 @@ describe("deleteSession", () => {
 
   test.each([
     ["redelivery", () => repository.addSession(session)],
+    [
+      "redelivery with an upper-case id",
+      () => repository.addSession({ ...session, id: session.id.toUpperCase() }),
+    ],
     ["import", () => repository.importSessions([session])],
     ["restore", () => repository.restoreSessions([session])],
   ])("wins over a later %s", async (_name, addAgain) => {

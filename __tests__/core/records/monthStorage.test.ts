@@ -1,4 +1,8 @@
+import { range } from "es-toolkit";
+
 import { buildBowSession } from "../../../dev/samples/buildSessions";
+import { countQuarantinedTexts } from "../../../src/core/storage/quarantine";
+import { addMonths } from "../../../src/core/time/monthGrid";
 import { buildDailyBowSessions } from "../../support/buildRecords";
 import { createTestRepository } from "../../support/createTestRepository";
 
@@ -53,4 +57,28 @@ test("treats a listed key with no value as a failed read", async () => {
   jest.spyOn(storage, "getMany").mockResolvedValue({});
 
   await expect(reloadBowSessions()).rejects.toThrow("returned no value");
+});
+
+test("quarantines a damaged line once, even if the load fails before the month is rewritten", async () => {
+  storage.items.set(MARCH_KEY, "damage");
+  storage.items.set(`quarantine/${MARCH_KEY}/0`, "damage");
+
+  await reloadBowSessions();
+
+  expect(await countQuarantinedTexts(storage)).toBe(1);
+});
+
+test("does not double a session that is also stored under the key of another month", async () => {
+  storage.items.set("sessions/2027-04", storage.items.get(MARCH_KEY));
+
+  expect(await reloadBowSessions()).toEqual(sessions);
+});
+
+test("reads 100 years of months within SQLite's limit of 999 keys a query", async () => {
+  range(1200).forEach((index) => storage.items.set(`sessions/${addMonths("2028-01", index)}`, ""));
+  const getMany = jest.spyOn(storage, "getMany");
+
+  await reloadBowSessions();
+
+  expect(Math.max(...getMany.mock.calls.map(([keys]) => keys.length))).toBeLessThanOrEqual(999);
 });

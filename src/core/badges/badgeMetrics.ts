@@ -2,7 +2,7 @@ import type { LocalDate } from "@hapjang/contracts/primitives";
 import type { PracticeSession } from "@hapjang/contracts/sessions";
 
 import type { DayStat } from "../../models/records";
-import { hasBows, hasMeditation } from "../records/streaks";
+import { hasPractice } from "../records/streaks";
 import { countDaysBetween } from "../time/localDates";
 import { type HolidayKey, isHoliday } from "./holidays";
 
@@ -20,10 +20,6 @@ export interface RecordedDay {
   sessions: PracticeSession[];
   /** The date of the recorded day before this one. */
   previousDate: LocalDate | undefined;
-}
-
-export function hasPractice(dayStat: DayStat): boolean {
-  return hasBows(dayStat) || hasMeditation(dayStat);
 }
 
 /** Returns the value of `metric` after a day, given its value after the previous recorded day. */

@@ -5,9 +5,8 @@ import { sumBy } from "es-toolkit/math";
 import type { Badge, BadgeForecast } from "../../models/badges";
 import type { DayStat } from "../../models/records";
 import { getDayStat } from "../records/dayStats";
-import { computeStreak } from "../records/streaks";
+import { computeStreak, hasPractice } from "../records/streaks";
 import { addDays, listDatesEndingAt } from "../time/localDates";
-import { hasPractice } from "./badgeMetrics";
 import { BADGE_RULES } from "./badgeRules";
 import { findNextHolidayDate } from "./holidays";
 

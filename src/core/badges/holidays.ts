@@ -2,6 +2,7 @@ import type { BADGE_KEYS_BY_CATEGORY } from "@hapjang/contracts/badgeKeys";
 import type { LocalDate } from "@hapjang/contracts/primitives";
 
 import { listDatesOfLunarDay, listDatesOfSolarTerm } from "../time/lunarCalendar";
+import { getYear } from "../time/monthGrid";
 
 export type HolidayKey = (typeof BADGE_KEYS_BY_CATEGORY.seasonal)[number];
 
@@ -26,7 +27,7 @@ export function isHoliday(holiday: HolidayKey, date: LocalDate): boolean {
 /** Returns the first date of `holiday` on or after `date`, or `null` beyond the bundled table. */
 export function findNextHolidayDate(holiday: HolidayKey, date: LocalDate): LocalDate | null {
   if (holiday === "new-year") {
-    return isHoliday(holiday, date) ? date : `${Number(date.slice(0, 4)) + 1}-01-01`;
+    return isHoliday(holiday, date) ? date : `${getYear(date) + 1}-01-01`;
   }
   return [...DATES_BY_HOLIDAY[holiday]].find((holidayDate) => holidayDate >= date) ?? null;
 }

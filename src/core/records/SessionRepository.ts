@@ -6,11 +6,12 @@ import type {
   SessionMetrics,
   SyncTarget,
 } from "../../models/records";
+import type { Unsubscribe } from "../emitter";
 import type { Observable } from "../observable";
 
 /**
  * The phone's sessions. Writes run one at a time, after `load`. A failed write rejects and changes
- * nothing. Listeners are notified when a session changes, not when its sync state does.
+ * no session. Listeners are notified when a session changes, not when its sync state does.
  */
 export interface SessionRepository extends Observable<PracticeRecords> {
   load(): Promise<void>;
@@ -20,6 +21,8 @@ export interface SessionRepository extends Observable<PracticeRecords> {
   importSessions(sessions: PracticeSession[]): Promise<number>;
   /** Merges sessions from the backup, and resolves with the number added or changed. */
   restoreSessions(sessions: PracticeSession[]): Promise<number>;
+  /** Fires after an import or a restore has changed the records. */
+  onSessionsMerged(listener: (previousRecords: PracticeRecords) => void): Unsubscribe;
   updateBowCount(sessionId: string, count: number): Promise<void>;
   deleteSession(sessionId: string): Promise<void>;
   readMetrics(sessionId: string): Promise<SessionMetrics | null>;

@@ -1,7 +1,13 @@
 import { Mutex } from "async-mutex";
 import { compact, uniqBy, without } from "es-toolkit/array";
 
-import { type SessionEntry, SYNC_TARGETS, type SyncTarget } from "../../models/records";
+import {
+  type PracticeRecords,
+  type SessionEntry,
+  SYNC_TARGETS,
+  type SyncTarget,
+} from "../../models/records";
+import { createEmitter } from "../emitter";
 import { createObservable } from "../observable";
 import type { Clock } from "../platform/Clock";
 import type { KeyValueStorage } from "../platform/KeyValueStorage";
@@ -21,6 +27,7 @@ import type { SessionRepository } from "./SessionRepository";
 export function createSessionRepository(storage: KeyValueStorage, clock: Clock): SessionRepository {
   const table = createEntryTable(storage);
   const records = createObservable(table.buildRecords());
+  const merges = createEmitter<PracticeRecords>();
   const writeMutex = new Mutex();
 
   const load = memoizeSuccess(async () => {
@@ -32,13 +39,23 @@ export function createSessionRepository(storage: KeyValueStorage, clock: Clock):
     return writeMutex.runExclusive(() => load().then(write));
   }
 
-  async function saveEntries(entries: SessionEntry[]): Promise<number> {
+  async function saveEntries(entries: SessionEntry[]) {
+    await table.upsert(entries);
+    records.setState(table.buildRecords());
+  }
+
+  async function saveMergedEntries(entries: SessionEntry[]): Promise<number> {
     const uniqueEntries = uniqBy(entries, (entry) => entry.session.id);
     if (uniqueEntries.length > 0) {
-      await table.upsert(uniqueEntries);
-      records.setState(table.buildRecords());
+      const previousRecords = records.getState();
+      await saveEntries(uniqueEntries);
+      merges.emit(previousRecords);
     }
     return uniqueEntries.length;
+  }
+
+  function isNewEntry({ session }: SessionEntry): boolean {
+    return !table.getEntry(session.id);
   }
 
   function requireEntry(sessionId: string): SessionEntry {
@@ -65,29 +82,29 @@ export function createSessionRepository(storage: KeyValueStorage, clock: Clock):
   return {
     getState: records.getState,
     subscribe: records.subscribe,
+    onSessionsMerged: merges.subscribe,
     load,
     listEntries: table.listEntries,
     readMetrics: (sessionId) => readMetrics(storage, sessionId),
 
     addSession: (session, metrics) =>
       runExclusive(async () => {
-        if (table.getEntry(session.id)) {
+        const entry = createEntry(session, SYNC_TARGETS);
+        if (!isNewEntry(entry)) {
           return false;
         }
         // Metrics go first: once the session is stored, a redelivery is ignored.
         if (metrics) {
-          await writeMetrics(storage, session.id, metrics);
+          await writeMetrics(storage, entry.session.id, metrics);
         }
-        await saveEntries([createEntry(session, SYNC_TARGETS)]);
+        await saveEntries([entry]);
         return true;
       }),
 
     importSessions: (sessions) =>
       runExclusive(() => {
-        const newSessions = sessions.filter((session) => !table.getEntry(session.id));
-        return saveEntries(
-          newSessions.map((session) => createEntry(session, ["backup", "progress"])),
-        );
+        const entries = sessions.map((session) => createEntry(session, ["backup", "progress"]));
+        return saveMergedEntries(entries.filter(isNewEntry));
       }),
 
     restoreSessions: (sessions) =>
@@ -95,13 +112,11 @@ export function createSessionRepository(storage: KeyValueStorage, clock: Clock):
         const entries = sessions.map((session) =>
           mergeRestoredSession(table.getEntry(session.id), session),
         );
-        return saveEntries(compact(entries));
+        return saveMergedEntries(compact(entries));
       }),
 
     updateBowCount: (sessionId, count) =>
-      runExclusive(async () => {
-        await saveEntries([editBowCount(requireEntry(sessionId), count)]);
-      }),
+      runExclusive(() => saveEntries([editBowCount(requireEntry(sessionId), count)])),
 
     deleteSession: (sessionId) =>
       runExclusive(async () => {

@@ -1,5 +1,6 @@
 import { DEFAULT_BOW_TARGET } from "@hapjang/contracts/limits";
 import type { LocalDate } from "@hapjang/contracts/primitives";
+import { secondsInMinute } from "date-fns/constants";
 
 import type { DayStat, PracticeRecords } from "../../models/records";
 import { getLocalDate } from "../time/offsetDateTimes";
@@ -43,7 +44,7 @@ export function computeDayStats({ bowSessions, meditationSessions }: PracticeRec
   for (const session of meditationSessions) {
     const dayStat = getOrCreateDayStat(getLocalDate(session.startedAt));
     dayStat.meditationSec += session.actualSec;
-    dayStat.meditationMin = Math.floor(dayStat.meditationSec / 60);
+    dayStat.meditationMin = Math.floor(dayStat.meditationSec / secondsInMinute);
   }
 
   return [...dayStatByDate.values()].sort((first, second) => (first.date < second.date ? -1 : 1));

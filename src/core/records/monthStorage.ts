@@ -3,6 +3,7 @@ import { type SessionEntry, sessionEntrySchema } from "../../models/records";
 import { parseJson } from "../parseJson";
 import type { KeyValueStorage } from "../platform/KeyValueStorage";
 import { quarantineTexts } from "../storage/quarantine";
+import { readTextsByPrefix } from "../storage/readTextsByPrefix";
 import { getMonth } from "../time/localDates";
 import { getLocalDate } from "../time/offsetDateTimes";
 
@@ -22,12 +23,13 @@ export function writeMonths(storage: KeyValueStorage, months: EntriesByMonthKey)
   return storage.setMany(textByKey);
 }
 
-function parseMonth(text: string) {
+function parseMonth(monthKey: string, text: string) {
   const entries: SessionEntry[] = [];
   const invalidLines: string[] = [];
   for (const line of text.split("\n").filter(Boolean)) {
     const entry = parseJson(line, sessionEntrySchema);
-    if (entry) {
+    // Under the key of another month, an entry would outlive its own edit or deletion.
+    if (entry && getMonthKey(entry) === monthKey) {
       entries.push(entry);
     } else {
       invalidLines.push(line);
@@ -38,15 +40,9 @@ function parseMonth(text: string) {
 
 /** Reads every month, and moves each line that fails validation to the quarantine. */
 export async function readMonths(storage: KeyValueStorage): Promise<EntriesByMonthKey> {
-  const monthKeys = (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
-  const textByKey = await storage.getMany(monthKeys);
   const months: EntriesByMonthKey = new Map();
-  for (const monthKey of monthKeys) {
-    const text = textByKey[monthKey];
-    if (typeof text !== "string") {
-      throw new Error(`storage lists the key ${monthKey} but returned no value for it`);
-    }
-    const { entries, invalidLines } = parseMonth(text);
+  for (const [monthKey, text] of await readTextsByPrefix(storage, KEY_PREFIX)) {
+    const { entries, invalidLines } = parseMonth(monthKey, text);
     if (invalidLines.length > 0) {
       await quarantineTexts(storage, monthKey, invalidLines);
       await writeMonths(storage, new Map([[monthKey, entries]]));

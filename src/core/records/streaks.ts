@@ -11,6 +11,10 @@ export function hasMeditation(dayStat: DayStat): boolean {
   return dayStat.meditationSec > 0;
 }
 
+export function hasPractice(dayStat: DayStat): boolean {
+  return hasBows(dayStat) || hasMeditation(dayStat);
+}
+
 /** Counts the consecutive practice days that end today, or yesterday while today has none. */
 export function computeStreak(
   dayStats: DayStat[],

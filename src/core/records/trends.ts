@@ -5,7 +5,7 @@ import type { DayStat } from "../../models/records";
 import { countDaysBetween } from "../time/localDates";
 import type { Period } from "../time/periods";
 import { sliceByPeriod } from "./sliceByPeriod";
-import { hasBows, hasMeditation } from "./streaks";
+import { hasBows, hasPractice } from "./streaks";
 
 export interface PracticeTotals {
   bowCount: number;
@@ -17,8 +17,7 @@ export interface PracticeTotals {
 export function computeTotals(dayStats: DayStat[]): PracticeTotals {
   return {
     bowCount: sumBy(dayStats, (dayStat) => dayStat.bowCount),
-    practiceDayCount: dayStats.filter((dayStat) => hasBows(dayStat) || hasMeditation(dayStat))
-      .length,
+    practiceDayCount: dayStats.filter(hasPractice).length,
     meditationMin: Math.floor(
       sumBy(dayStats, (dayStat) => dayStat.meditationSec) / secondsInMinute,
     ),

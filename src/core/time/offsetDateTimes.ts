@@ -1,5 +1,10 @@
 import type { LocalDate, OffsetDateTime } from "@hapjang/contracts/primitives";
-import { millisecondsInMinute } from "date-fns/constants";
+import {
+  millisecondsInMinute,
+  millisecondsInSecond,
+  secondsInHour,
+  secondsInMinute,
+} from "date-fns/constants";
 
 import type { Clock } from "../platform/Clock";
 
@@ -11,6 +16,14 @@ export function formatOffsetDateTime(epochMs: number, utcOffsetMin: number): Off
   const localDateTime = new Date(epochMs + offsetMs).toISOString().slice(0, 19);
   const offset = new Date(Math.abs(offsetMs)).toISOString().slice(11, 16);
   return `${localDateTime}${offsetMs < 0 ? "-" : "+"}${offset}`;
+}
+
+/** The result keeps the UTC offset of `dateTime`. */
+export function addSeconds(dateTime: OffsetDateTime, durationSec: number): OffsetDateTime {
+  const epochMs = Date.parse(dateTime);
+  const wallTimeMs = Date.parse(`${dateTime.slice(0, 19)}Z`);
+  const utcOffsetMin = (wallTimeMs - epochMs) / millisecondsInMinute;
+  return formatOffsetDateTime(epochMs + durationSec * millisecondsInSecond, utcOffsetMin);
 }
 
 /** Returns the date where `dateTime` happened, wherever the phone is now. */
@@ -44,5 +57,5 @@ export function getSecondOfDay(dateTime: OffsetDateTime): number {
   const hours = Number(dateTime.slice(11, 13));
   const minutes = Number(dateTime.slice(14, 16));
   const seconds = Number(dateTime.slice(17, 19));
-  return (hours * 60 + minutes) * 60 + seconds;
+  return hours * secondsInHour + minutes * secondsInMinute + seconds;
 }
