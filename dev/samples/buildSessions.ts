@@ -1,16 +1,9 @@
 import type { BowSession, MeditationSession } from "@hapjang/contracts/sessions";
-import { millisecondsInMinute } from "date-fns/constants";
 
-import { formatOffsetDateTime } from "../../src/core/time/offsetDateTimes";
+import { addSeconds } from "../../src/core/time/offsetDateTimes";
 import { DEFAULT_MIX_ID } from "../../src/models/soundMix";
 
 const SEC_PER_BOW = 9;
-
-function addSeconds(dateTime: string, durationSec: number): string {
-  const epochMs = Date.parse(dateTime);
-  const utcOffsetMin = (Date.parse(`${dateTime.slice(0, 19)}Z`) - epochMs) / millisecondsInMinute;
-  return formatOffsetDateTime(epochMs + durationSec * 1000, utcOffsetMin);
-}
 
 export function buildBowSession(fields: Partial<BowSession> = {}): BowSession {
   const {

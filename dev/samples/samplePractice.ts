@@ -1,10 +1,17 @@
 import { HEART_RATE_INTERVAL_SEC } from "@hapjang/contracts/limits";
 import type { BowSession, PracticeSession } from "@hapjang/contracts/sessions";
+import { millisecondsInSecond } from "date-fns/constants";
+import { compact } from "es-toolkit/array";
 import { range } from "es-toolkit/math";
 
 import type { Clock } from "../../src/core/platform/Clock";
 import { addDays } from "../../src/core/time/localDates";
-import { getCurrentDate, resolveLocalTime } from "../../src/core/time/offsetDateTimes";
+import {
+  addSeconds,
+  getCurrentDate,
+  getLocalDate,
+  resolveLocalTime,
+} from "../../src/core/time/offsetDateTimes";
 import type { SessionMetrics } from "../../src/models/records";
 import { buildBowSession, buildMeditationSession } from "./buildSessions";
 
@@ -14,28 +21,56 @@ export interface SampleDay {
   meditationMin: number;
 }
 
-/** Builds the sessions of the `dayCount` days that end today, newest first. */
+function buildDaySessions(clock: Clock, daysAgo: number, day: SampleDay): PracticeSession[] {
+  const date = addDays(getCurrentDate(clock), -daysAgo);
+  return compact([
+    day.bowCount > 0 &&
+      buildBowSession({
+        startedAt: resolveLocalTime(clock, date, `05:${10 + ((daysAgo * 7) % 15)}`),
+        target: day.target,
+        count: day.bowCount,
+        corrections: daysAgo % 2,
+      }),
+    day.meditationMin > 0 &&
+      buildMeditationSession({
+        startedAt: resolveLocalTime(clock, date, "05:45"),
+        plannedMin: day.meditationMin,
+      }),
+  ]);
+}
+
+function getEndMs(session: PracticeSession): number {
+  return Date.parse(
+    session.kind === "bow" ? session.endedAt : addSeconds(session.startedAt, session.actualSec),
+  );
+}
+
+function shiftSession(session: PracticeSession, offsetSec: number): PracticeSession {
+  const startedAt = addSeconds(session.startedAt, offsetSec);
+  return session.kind === "bow"
+    ? { ...session, startedAt, endedAt: addSeconds(session.endedAt, offsetSec) }
+    : { ...session, startedAt };
+}
+
+/** Shifts today's `sessions` so that they end by now, and drops any that would then start yesterday. */
+function fitBeforeNow(clock: Clock, sessions: PracticeSession[]): PracticeSession[] {
+  const nowMs = clock.getNowMs();
+  const excessMs = Math.max(nowMs, ...sessions.map(getEndMs)) - nowMs;
+  return sessions
+    .map((session) => shiftSession(session, -Math.ceil(excessMs / millisecondsInSecond)))
+    .filter((session) => getLocalDate(session.startedAt) === getCurrentDate(clock));
+}
+
+/** Builds the sessions of the `dayCount` days that end today, newest day first. */
 export function buildSampleSessions(
   clock: Clock,
   dayCount: number,
   getDay: (daysAgo: number) => SampleDay,
 ): PracticeSession[] {
-  const sessions: PracticeSession[] = [];
-  for (const daysAgo of range(dayCount)) {
-    const date = addDays(getCurrentDate(clock), -daysAgo);
-    const { bowCount, target, meditationMin } = getDay(daysAgo);
-    if (bowCount > 0) {
-      const startedAt = resolveLocalTime(clock, date, `05:${10 + ((daysAgo * 7) % 15)}`);
-      sessions.push(
-        buildBowSession({ startedAt, target, count: bowCount, corrections: daysAgo % 2 }),
-      );
-    }
-    if (meditationMin > 0) {
-      const startedAt = resolveLocalTime(clock, date, "05:45");
-      sessions.push(buildMeditationSession({ startedAt, plannedMin: meditationMin }));
-    }
-  }
-  return sessions;
+  return range(dayCount).flatMap((daysAgo) => {
+    const sessions = buildDaySessions(clock, daysAgo, getDay(daysAgo));
+    return daysAgo === 0 ? fitBeforeNow(clock, sessions) : sessions;
+  });
 }
 
 /** A steady pace, and a heart rate that rises quickly at first and then drifts upward. */
