@@ -1,9 +1,10 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { buildBowSession } from "../../../dev/samples/buildSessions";
 import { createTestRepository } from "../../support/createTestRepository";
 import { renderApp } from "../../support/renderApp";
 import { createTestServices } from "../../support/startTestApp";
+import { openSettingsPage, pressButton } from "../../support/userSteps";
 
 let services;
 
@@ -11,14 +12,9 @@ beforeEach(() => {
   services = createTestServices();
 });
 
-function pressButton(name) {
-  return userEvent.press(screen.getByRole("button", { name }));
-}
-
 async function openHealthScreen() {
   await renderApp({ services });
-  await pressButton("Settings");
-  await pressButton(/Health/);
+  await openSettingsPage("Apple Health");
 }
 
 test("shows both types as on after the user allows them", async () => {

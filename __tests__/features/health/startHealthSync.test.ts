@@ -1,4 +1,5 @@
 import { buildBowSession, buildMeditationSession } from "../../../dev/samples/buildSessions";
+import { healthPermissionAtom } from "../../../src/features/health/atoms";
 import { startTestApp } from "../../support/startTestApp";
 import { pressButtons, startTestWatch } from "../../support/testWatch";
 
@@ -115,6 +116,34 @@ describe("the permission request", () => {
     await addSession(bowSession);
 
     expect(healthStore.requestAccess).not.toHaveBeenCalled();
+  });
+
+  test("is not caused by deleting a restored session", async () => {
+    await app.sessionRepository.restoreSessions([bowSession]);
+
+    await app.sessionRepository.deleteSession(bowSession.id);
+    await finishPendingWork();
+
+    expect(healthStore.requestAccess).not.toHaveBeenCalled();
+  });
+
+  test("is made once for a double tap", async () => {
+    const { requestAccess } = app.store.get(healthPermissionAtom);
+
+    await Promise.all([requestAccess(), requestAccess()]);
+
+    expect(healthStore.requestAccess).toHaveBeenCalledTimes(1);
+  });
+
+  test("is not repeated while storage is full", async () => {
+    app.services.isForeground.setState(false);
+    await addSession(bowSession);
+    app.services.storage.shouldFailWrites = true;
+
+    await reopenApp();
+    await reopenApp();
+
+    expect(healthStore.requestAccess).toHaveBeenCalledTimes(1);
   });
 
   test("is not repeated after a refusal", async () => {

@@ -1,10 +1,10 @@
 import type { FakeHealthStore } from "../../../dev/fakes/FakeHealthStore";
 import { buildBowSession } from "../../../dev/samples/buildSessions";
 import type { Scene, SceneContext } from "../Scene";
+import { openSettingsPage } from "../steps/navigation";
 
-async function openHealthScreen({ phone, t }: SceneContext) {
-  await phone.getByRole("button", { name: t("common.settings") }).click();
-  await phone.getByRole("button", { name: t("health.appleHealth.name") }).click();
+function openHealthScreen(context: SceneContext) {
+  return openSettingsPage(context, context.t("health.appleHealth.name"));
 }
 
 /** Adding a session makes the app ask a store with `storeFields` for access. */
@@ -30,4 +30,16 @@ export const scenes: Scene[] = [
   buildScene("health-denied", { typesToGrant: [] }),
   buildScene("health-write-failed", { shouldFailWrites: true }),
   buildScene("health-unavailable", { isAvailable: false }),
+  {
+    name: "health-check-failed",
+    async prepare(context) {
+      await context.page.evaluate(() => {
+        const { healthStore, isForeground } = window.hapjang.services;
+        healthStore.getAccess = () => Promise.reject(new Error("the health service is busy"));
+        isForeground.setState(false);
+        isForeground.setState(true);
+      });
+      await openHealthScreen(context);
+    },
+  },
 ];

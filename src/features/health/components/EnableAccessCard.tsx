@@ -4,21 +4,15 @@ import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
 
 import { deviceServicesAtom } from "../../../atoms/deviceAtoms";
-import { AppButton } from "../../../components/AppButton";
 import { OutlinedCard } from "../../../components/OutlinedCard";
 import { SecondaryText } from "../../../components/SecondaryText";
 import { spacing } from "../../../theme/spacing";
+import { OpenHealthButton } from "./OpenHealthButton";
 
 /** After a refusal the system does not ask again, so the user must change it in the settings. */
 export function EnableAccessCard() {
   const { t } = useTranslation();
-  const { healthStore, reportError } = useAtomValue(deviceServicesAtom);
-
-  function openSettings() {
-    healthStore
-      .openSettings()
-      .catch((error: unknown) => reportError("Opening the health settings failed", error));
-  }
+  const { healthStore } = useAtomValue(deviceServicesAtom);
 
   return (
     <OutlinedCard contentStyle={styles.content}>
@@ -28,9 +22,7 @@ export function EnableAccessCard() {
       <SecondaryText variant="bodyMedium">
         {t(`health.${healthStore.name}.enableSteps`)} {t("health.catchUp")}
       </SecondaryText>
-      <AppButton mode="contained-tonal" icon="open-in-new" onPress={openSettings}>
-        {t(`health.${healthStore.name}.open`)}
-      </AppButton>
+      <OpenHealthButton />
     </OutlinedCard>
   );
 }

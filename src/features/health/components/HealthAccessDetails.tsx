@@ -7,7 +7,6 @@ import { AppButton } from "../../../components/AppButton";
 import { AppIcon } from "../../../components/AppIcon";
 import { DawnCard } from "../../../components/DawnCard";
 import { ListCard } from "../../../components/ListCard";
-import { ListRow } from "../../../components/ListRow";
 import { NoticeBanner } from "../../../components/NoticeBanner";
 import { SecondaryText } from "../../../components/SecondaryText";
 import { HEALTH_ENTRY_TYPES } from "../../../core/platform/HealthStore";
@@ -20,11 +19,8 @@ import {
   healthSyncStatusAtom,
 } from "../atoms";
 import { EnableAccessCard } from "./EnableAccessCard";
-
-const ROW_APPEARANCE = {
-  workout: { icon: "hands-pray", tone: "bowing" },
-  mindfulness: { icon: "meditation", tone: "meditation" },
-} as const;
+import { HealthTypeRow } from "./HealthTypeRow";
+import { OpenHealthButton } from "./OpenHealthButton";
 
 export function HealthAccessDetails() {
   const { t } = useTranslation();
@@ -51,19 +47,10 @@ export function HealthAccessDetails() {
       </DawnCard>
       <ListCard>
         {HEALTH_ENTRY_TYPES.map((type) => (
-          <ListRow
-            key={type}
-            {...ROW_APPEARANCE[type]}
-            title={t(`health.${type}.title`)}
-            description={t(`health.${type}.description`)}
-            trailing={
-              <SecondaryText variant="labelLarge">
-                {t(writableTypes.includes(type) ? "health.on" : "health.off")}
-              </SecondaryText>
-            }
-          />
+          <HealthTypeRow key={type} type={type} isWritable={writableTypes.includes(type)} />
         ))}
       </ListCard>
+      {hasFullAccess && <OpenHealthButton />}
       {!hasFullAccess && hasRequested && <EnableAccessCard />}
       {!hasFullAccess && !hasRequested && (
         <AppButton mode="contained" onPress={requestAccess}>
@@ -82,6 +69,6 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     paddingBottom: 2 * spacing.xl,
   },
-  headline: { color: dawnColors.text, textAlign: "center" },
+  headline: { maxWidth: 260, color: dawnColors.text, textAlign: "center" },
   footnote: { marginHorizontal: spacing.xxs },
 });

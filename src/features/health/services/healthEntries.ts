@@ -1,3 +1,5 @@
+import { millisecondsInSecond } from "date-fns/constants";
+
 import type { HealthEntryType, HealthStore } from "../../../core/platform/HealthStore";
 import type { SessionEntry } from "../../../models/records";
 
@@ -20,6 +22,6 @@ export function applyToHealthStore(healthStore: HealthStore, entry: SessionEntry
     type,
     sessionId: session.id,
     startMs,
-    endMs: startMs + durationSec * 1000,
+    endMs: startMs + durationSec * millisecondsInSecond,
   });
 }

@@ -7,6 +7,7 @@ import type { DeviceServices } from "../../../core/platform/DeviceServices";
 import type { HealthAccess } from "../../../core/platform/HealthStore";
 import type { SessionRepository } from "../../../core/records/SessionRepository";
 import type { LocalDatabase } from "../../../core/storage/localDatabase";
+import type { SessionEntry } from "../../../models/records";
 
 interface HealthPermissionOptions extends Pick<
   DeviceServices,
@@ -27,6 +28,10 @@ export interface HealthPermission extends Observable<PermissionState> {
   stop(): void;
 }
 
+function isPendingWrite({ session, pendingTargets }: SessionEntry): boolean {
+  return session.kind !== "tombstone" && pendingTargets.includes("health");
+}
+
 /** Follows the permission, and asks for it once: when the app is open with a session to write. */
 export function startHealthPermission(options: HealthPermissionOptions): HealthPermission {
   const { healthStore, isForeground, sessionRepository, reportError } = options;
@@ -43,21 +48,24 @@ export function startHealthPermission(options: HealthPermissionOptions): HealthP
     hasRequested: false,
   });
   const updateMutex = new Mutex();
+  /** Android's dialog returns to the foreground, which would ask again while storage is full. */
+  let hasRequestedSinceLaunch = false;
 
   function isFirstNeeded(): boolean {
     return (
       !hasRequested.getState() &&
       isForeground.getState() &&
-      sessionRepository.listEntries().some((entry) => entry.pendingTargets.includes("health"))
+      sessionRepository.listEntries().some(isPendingWrite)
     );
   }
 
   async function readAccess(shouldRequest: () => boolean): Promise<HealthAccess> {
     await hasRequested.load();
     const access = await healthStore.getAccess();
-    if (!access.isAvailable || !shouldRequest()) {
+    if (!access.isAvailable || hasRequestedSinceLaunch || !shouldRequest()) {
       return access;
     }
+    hasRequestedSinceLaunch = true;
     // A request can fail for one type after the other has been granted.
     await healthStore
       .requestAccess()
@@ -69,7 +77,11 @@ export function startHealthPermission(options: HealthPermissionOptions): HealthP
   async function updateState(shouldRequest: () => boolean) {
     try {
       const access = await updateMutex.runExclusive(() => readAccess(shouldRequest));
-      setState({ ...access, status: "checked", hasRequested: hasRequested.getState() });
+      setState({
+        ...access,
+        status: "checked",
+        hasRequested: hasRequestedSinceLaunch || hasRequested.getState(),
+      });
     } catch (error) {
       reportError("Reading health access failed", error);
       setState({ ...getState(), status: "failed" });
