@@ -1,12 +1,15 @@
+import { type DeviceOptions, type Preview, startPreview } from "../../scripts/browser/startPreview";
 import {
-  type DeviceOptions,
-  type Preview,
-  type PreviewDevice,
-  startPreview,
-} from "../../scripts/browser/startPreview";
+  fillField,
+  openTab,
+  pressButton,
+  selectOption,
+  type TranslatedDevice,
+} from "../../scripts/screenshots/steps/navigation";
+import { createI18n } from "../../src/core/i18n/createI18n";
 
 let preview: Preview;
-let device: PreviewDevice;
+let device: TranslatedDevice;
 
 beforeAll(async () => {
   preview = await startPreview();
@@ -14,26 +17,23 @@ beforeAll(async () => {
 afterEach(() => device.page.close());
 afterAll(() => preview.stop());
 
-function selectHistoryTab() {
-  return device.phone.getByRole("tab", { name: /History|기록/ }).click();
-}
-
 async function openHistory(options: DeviceOptions = {}) {
-  device = await preview.openDevice(options);
-  await selectHistoryTab();
+  const { t } = createI18n(options.locale === "ko-KR" ? "ko" : "en");
+  device = { ...(await preview.openDevice(options)), t };
+  await openTab(device, "History");
   return device;
 }
 
 test("an edited count is still there after a restart", async () => {
   const { page, phone } = await openHistory();
-  await phone.getByRole("button", { name: /^84 bows/ }).click();
-  await phone.getByRole("button", { name: /Tap to type/ }).click();
-  await phone.getByRole("textbox", { name: "Bows" }).fill("50");
-  await phone.getByRole("button", { name: "Save" }).click();
+  await pressButton(device, /^84 bows/);
+  await pressButton(device, /Tap to type/);
+  await fillField(device, "Bows", "50");
+  await pressButton(device, "Save");
   await phone.getByText("Edited", { exact: true }).waitFor();
 
   await page.reload();
-  await selectHistoryTab();
+  await openTab(device, "History");
 
   expect(await phone.getByRole("button", { name: /^50 bows/ }).innerText()).toContain("edited");
 });
@@ -66,7 +66,7 @@ test.each([
 
 test("pressing a bar selects its week", async () => {
   const { phone } = await openHistory({ sample: "decade" });
-  await phone.getByRole("radio", { name: "Trends" }).click();
+  await selectOption(device, "Trends");
 
   await phone.getByRole("img", { name: /^Bows\./ }).click({ position: { x: 10, y: 80 } });
 
@@ -77,7 +77,7 @@ test("pressing a bar selects its week", async () => {
 
 test("scrolling years down a list of ten years keeps few rows mounted", async () => {
   const { page, phone } = await openHistory({ sample: "decade" });
-  await phone.getByRole("radio", { name: "List" }).click();
+  await selectOption(device, "List");
   await phone.getByRole("heading", { name: "Tuesday, March 9" }).hover();
 
   await page.mouse.wheel(0, 300_000);

@@ -1,4 +1,4 @@
-import { fireEventAsync, screen, userEvent } from "@testing-library/react-native";
+import { act, fireEventAsync, screen, userEvent } from "@testing-library/react-native";
 import { escapeRegExp } from "es-toolkit/string";
 import type { ReactTestInstance } from "react-test-renderer";
 
@@ -39,4 +39,10 @@ export async function openSettingsPage(...rowTitles: string[]) {
   for (const title of rowTitles) {
     await pressRow(title);
   }
+}
+
+/** Closes a badge reveal or a vow's celebration, and runs the timers of its closing transition. */
+export async function closeCelebration() {
+  await pressButton("Continue");
+  await act(() => jest.advanceTimersByTimeAsync(1000));
 }

@@ -1,8 +1,9 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { buildBowSession } from "../../../dev/samples/buildSessions";
-import { fillField, pressButton, renderHistory } from "../../support/historySteps";
+import { renderHistory } from "../../support/renderHistory";
 import { createTestServices } from "../../support/startTestApp";
+import { fillField, pressButton } from "../../support/userSteps";
 
 const EARLIER_SESSION = buildBowSession({ startedAt: "2027-03-01T06:30:00+09:00", target: 54 });
 
@@ -63,6 +64,17 @@ test("stores the date, time, target and duration that were entered", async () =>
   expect(listAddedSessions(app)).toMatchObject([
     { startedAt: "2027-03-05T21:15:00+09:00", durationSec: 1500, target: 108 },
   ]);
+});
+
+test("before the usual time, suggests a start from which the target has been reached by now", async () => {
+  const services = createTestServices();
+  services.clock.setNow("2027-03-10T05:00:30+09:00");
+  const app = await renderHistory({ services, sessions: [EARLIER_SESSION] });
+  await pressButton("Add a missed session");
+
+  await submitCount("54");
+
+  expect(listAddedSessions(app)).toMatchObject([{ startedAt: "2027-03-10T04:52:00+09:00" }]);
 });
 
 test.each(["09:30", "08:55"])("at 09:00, refuses 108 bows that start today at %s", async (time) => {

@@ -1,10 +1,11 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { Rect } from "react-native-svg";
 
 import { buildBowSession } from "../../../dev/samples/buildSessions";
 import { writeMetrics } from "../../../src/core/records/metricsStorage";
-import { pressButton, renderHistory, selectOption } from "../../support/historySteps";
+import { renderHistory } from "../../support/renderHistory";
 import { createTestServices } from "../../support/startTestApp";
+import { fireLayout, pressButton, selectOption } from "../../support/userSteps";
 
 const RISING_BPM = [80, 101, 105, 109, 113, 117];
 
@@ -40,7 +41,7 @@ test("shades the two compared minutes in the chart", async () => {
   await pressButton("42 bows");
   const chart = screen.getByRole("img", { name: /between 80 and 117 beats a minute/ });
 
-  fireEvent(chart, "layout", { nativeEvent: { layout: { width: 334 } } });
+  await fireLayout(chart, 334, 164);
 
   expect(chart.findAllByType(Rect).map(({ props }) => props)).toMatchObject([
     { x: 82, width: 50 },

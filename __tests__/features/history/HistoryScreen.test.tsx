@@ -1,16 +1,15 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { buildBowSession, buildMeditationSession } from "../../../dev/samples/buildSessions";
 import { buildDailyBowSessions } from "../../support/buildRecords";
-import { pressButton, renderHistory, selectOption } from "../../support/historySteps";
+import { renderHistory } from "../../support/renderHistory";
 import { createTestServices } from "../../support/startTestApp";
+import { fireLayout, pressButton, selectOption } from "../../support/userSteps";
 
 async function swipeCalendar(translationX: number) {
-  fireEvent(screen.getByTestId("monthPager"), "layout", {
-    nativeEvent: { layout: { width: 350 } },
-  });
+  await fireLayout(screen.getByTestId("monthPager"), 350, 288);
   await act(async () => {
     fireGestureHandler(getByGestureTestId("monthSwipe"), [
       { state: State.ACTIVE, translationX: 0 },

@@ -2,8 +2,9 @@ import { act, screen } from "@testing-library/react-native";
 
 import { buildBowSession, buildMeditationSession } from "../../../dev/samples/buildSessions";
 import { badgesAtom } from "../../../src/atoms/badgeAtoms";
-import { fillField, pressButton, renderHistory } from "../../support/historySteps";
+import { renderHistory } from "../../support/renderHistory";
 import { createTestServices, startTestApp } from "../../support/startTestApp";
+import { fillField, pressButton } from "../../support/userSteps";
 
 async function renderDetail(session = buildBowSession(), otherSessions = []) {
   const app = await renderHistory({ sessions: [session, ...otherSessions] });

@@ -13,6 +13,14 @@ test("splits the line only at a gap of more than a minute", () => {
   expect(segments).toEqual([buildSamples([0, 60]), buildSamples([130, 140])]);
 });
 
+test("flattens readings that alternate by 2 bpm", () => {
+  const samples = range(30).map((index) => ({ elapsedSec: index * 10, bpm: index % 2 ? 99 : 101 }));
+
+  const [segment] = buildHeartRateSegments(samples);
+
+  expect(segment[15].bpm).toBeCloseTo(100, 1);
+});
+
 test("downsamples eight hours of readings to 120 points", () => {
   const segments = buildHeartRateSegments(buildSamples(range(0, 8 * 3600, 10)));
 

@@ -3,7 +3,8 @@ import { act, screen } from "@testing-library/react-native";
 import { buildMeditationSession } from "../../../dev/samples/buildSessions";
 import { settingsStoreAtom } from "../../../src/atoms/preferenceAtoms";
 import { buildDailyBowSessions } from "../../support/buildRecords";
-import { pressButton, renderHistory, selectOption } from "../../support/historySteps";
+import { renderHistory } from "../../support/renderHistory";
+import { pressButton, selectOption } from "../../support/userSteps";
 
 /** 100 bows on each of 5 days in June 2020, and on each day from 27 February to 10 March 2027. */
 async function renderTrends() {

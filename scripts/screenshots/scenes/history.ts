@@ -1,49 +1,46 @@
 import type { PracticeSession } from "@hapjang/contracts/sessions";
+import { escapeRegExp } from "es-toolkit/string";
 
 import { buildBowSession, buildMeditationSession } from "../../../dev/samples/buildSessions";
 import { buildSampleMetrics } from "../../../dev/samples/samplePractice";
 import { createFormatters } from "../../../src/core/i18n/createFormatters";
 import type { SessionMetrics } from "../../../src/models/records";
 import type { Scene, SceneContext } from "../Scene";
+import { fillField, openTab, pressButton, selectOption } from "../steps/navigation";
 
 type Step = (context: SceneContext) => Promise<unknown>;
 
 function runSteps(...steps: Step[]): Step {
   return async (context) => {
-    await context.phone.getByRole("tab", { name: context.t("common.tabs.History") }).click();
+    await openTab(context, "History");
     for (const step of steps) {
       await step(context);
     }
   };
 }
 
-function pressButton(getName: (context: SceneContext) => string | RegExp): Step {
-  return (context) =>
-    context.phone
-      .getByRole("button", { name: getName(context) })
-      .last()
-      .click();
+function pressButtonContaining(getText: (context: SceneContext) => string): Step {
+  return (context) => pressButton(context, new RegExp(escapeRegExp(getText(context))));
 }
 
-function selectOption(
+function selectSegment(
   key: `views.${"list" | "trends"}` | `trends.periods.${"month" | "year"}`,
 ): Step {
-  return ({ phone, t }) => phone.getByRole("radio", { name: t(`history.${key}`) }).click();
+  return (context) => selectOption(context, context.t(`history.${key}`));
 }
 
 function selectDate(date: string): Step {
-  return pressButton(({ language }) =>
+  return pressButtonContaining(({ language }) =>
     createFormatters(language).formatDate(date, "weekdayMonthDay"),
   );
 }
 
 function openBowSession(count: number): Step {
-  return pressButton(({ t }) => t("common.bowCount", { count }));
+  return pressButtonContaining(({ t }) => t("common.bowCount", { count }));
 }
 
 function typeCount(text: string): Step {
-  return ({ phone, t }) =>
-    phone.getByRole("textbox", { name: t("history.bow.countLabel") }).fill(text);
+  return (context) => fillField(context, context.t("history.bow.countLabel"), text);
 }
 
 function addSession(session: PracticeSession, metrics?: SessionMetrics): Step {
@@ -61,9 +58,9 @@ function setStorageFault(fault: "shouldFailReads" | "shouldFailWrites"): Step {
     }, fault);
 }
 
-const openAddSession = pressButton(({ t }) => t("history.add.action"));
-const openCountDialog = pressButton(({ t }) => t("history.bow.typeHint"));
-const saveCount = pressButton(({ t }) => t("common.save"));
+const openAddSession = pressButtonContaining(({ t }) => t("history.add.action"));
+const openCountDialog = pressButtonContaining(({ t }) => t("history.bow.typeHint"));
+const saveCount = pressButtonContaining(({ t }) => t("common.save"));
 
 const shortSession = buildBowSession({ count: 21, target: 21 });
 const overnightSession = buildBowSession({
@@ -84,7 +81,7 @@ export const scenes: Scene[] = [
     name: "history-calendar-full-month",
     height: 980,
     prepare: runSteps(
-      pressButton(({ t }) => t("history.previous.month")),
+      pressButtonContaining(({ t }) => t("history.previous.month")),
       selectDate("2027-02-20"),
     ),
   },
@@ -94,24 +91,24 @@ export const scenes: Scene[] = [
     height: 1060,
     prepare: runSteps(addSession(overnightSession)),
   },
-  { name: "history-month-picker", prepare: runSteps(pressButton(() => /2027/)) },
+  { name: "history-month-picker", prepare: runSteps(pressButtonContaining(() => "2027")) },
   { name: "history-empty", sample: "empty", prepare: runSteps() },
-  { name: "history-list", sample: "decade", prepare: runSteps(selectOption("views.list")) },
-  { name: "history-trends-week", height: 980, prepare: runSteps(selectOption("views.trends")) },
+  { name: "history-list", sample: "decade", prepare: runSteps(selectSegment("views.list")) },
+  { name: "history-trends-week", height: 980, prepare: runSteps(selectSegment("views.trends")) },
   {
     name: "history-trends-month",
     sample: "decade",
     height: 980,
-    prepare: runSteps(selectOption("views.trends"), selectOption("trends.periods.month")),
+    prepare: runSteps(selectSegment("views.trends"), selectSegment("trends.periods.month")),
   },
   {
     name: "history-trends-year-overfull",
     sample: "overfull",
     height: 980,
     prepare: runSteps(
-      selectOption("views.trends"),
-      selectOption("trends.periods.year"),
-      pressButton(({ t }) => t("history.previous.year")),
+      selectSegment("views.trends"),
+      selectSegment("trends.periods.year"),
+      pressButtonContaining(({ t }) => t("history.previous.year")),
     ),
   },
   { name: "session-bow", prepare: runSteps(selectDate("2027-03-09"), openBowSession(108)) },
@@ -165,7 +162,7 @@ export const scenes: Scene[] = [
     name: "session-delete",
     prepare: runSteps(
       openBowSession(84),
-      pressButton(({ t }) => t("history.detail.delete")),
+      pressButtonContaining(({ t }) => t("history.detail.delete")),
     ),
   },
   {
@@ -178,7 +175,7 @@ export const scenes: Scene[] = [
     name: "session-meditation",
     prepare: runSteps(
       addSession(buildMeditationSession({ plannedMin: 10, actualSec: 200 })),
-      pressButton(({ t }) => t("history.row.endedEarly")),
+      pressButtonContaining(({ t }) => t("history.row.endedEarly")),
     ),
   },
   { name: "session-add", prepare: runSteps(openAddSession) },
@@ -188,7 +185,7 @@ export const scenes: Scene[] = [
     prepare: runSteps(
       openAddSession,
       typeCount("3000"),
-      pressButton(({ t }) => t("history.add.submit")),
+      pressButtonContaining(({ t }) => t("history.add.submit")),
     ),
   },
 ];

@@ -13,6 +13,7 @@ import { buildHeartRateSegments, type HeartRateSample } from "../services/heartR
 export const CHART_HEIGHT = 164;
 const PLOT = { left: 32, top: 8, bottom: 140, rightInset: 2 };
 const MIN_HIGHLIGHT_WIDTH = 4;
+const TIME_LABEL_Y = CHART_HEIGHT - 6;
 
 interface HeartRateChartProps {
   /** At least one, oldest first. */
@@ -31,6 +32,7 @@ export function HeartRateChart({ samples, durationSec, highlightedMinutes }: Hea
   const maxBpm = Math.max(...bpmValues);
   const axis = buildHeartRateAxis(minBpm, maxBpm);
   const endSec = Math.max(durationSec, samples.at(-1)?.elapsedSec ?? 0, 1);
+  const middleMinuteSec = Math.floor(endSec / 2 / secondsInMinute) * secondsInMinute;
   const plotWidth = width - PLOT.left - PLOT.rightInset;
   const highlightWidth = Math.max((plotWidth * secondsInMinute) / endSec, MIN_HIGHLIGHT_WIDTH);
   const labelProps = {
@@ -44,16 +46,13 @@ export function HeartRateChart({ samples, durationSec, highlightedMinutes }: Hea
     PLOT.bottom - ((PLOT.bottom - PLOT.top) * (bpm - axis.min)) / (axis.max - axis.min);
 
   function renderSegment(segment: HeartRateSample[], index: number) {
-    const xValues = segment.map(({ elapsedSec }) => getX(elapsedSec));
+    const startX = getX(segment[0]?.elapsedSec ?? 0);
+    const points = segment.map(({ elapsedSec, bpm }) => `${getX(elapsedSec)} ${getY(bpm)}`);
     // The final `h0` makes a segment of one sample show as a dot.
-    const linePath = `M${segment.map(({ elapsedSec, bpm }) => `${getX(elapsedSec)} ${getY(bpm)}`).join("L")}h0`;
+    const linePath = `M${points.join("L")}h0`;
     return (
       <G key={index}>
-        <Path
-          d={`${linePath}V${PLOT.bottom}H${xValues[0]}Z`}
-          fill={colors.heartRate}
-          opacity={0.1}
-        />
+        <Path d={`${linePath}V${PLOT.bottom}H${startX}Z`} fill={colors.heartRate} opacity={0.1} />
         <Path
           d={linePath}
           fill="none"
@@ -102,10 +101,15 @@ export function HeartRateChart({ samples, durationSec, highlightedMinutes }: Hea
             </G>
           ))}
           {buildHeartRateSegments(samples).map(renderSegment)}
-          <SvgText {...labelProps} x={PLOT.left} y={CHART_HEIGHT - 6}>
+          <SvgText {...labelProps} x={PLOT.left} y={TIME_LABEL_Y}>
             0
           </SvgText>
-          <SvgText {...labelProps} x={width} y={CHART_HEIGHT - 6} textAnchor="end">
+          {middleMinuteSec > 0 && (
+            <SvgText {...labelProps} x={getX(middleMinuteSec)} y={TIME_LABEL_Y} textAnchor="middle">
+              {formatDuration(middleMinuteSec, t)}
+            </SvgText>
+          )}
+          <SvgText {...labelProps} x={width} y={TIME_LABEL_Y} textAnchor="end">
             {formatDuration(endSec, t)}
           </SvgText>
         </Svg>

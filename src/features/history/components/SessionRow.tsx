@@ -4,6 +4,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { ListRow } from "../../../components/ListRow";
+import { joinPhrases } from "../../../core/i18n/joinPhrases";
 import { getLocalDate, getLocalTime } from "../../../core/time/offsetDateTimes";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { describeSession } from "../services/describeSession";
@@ -12,11 +13,6 @@ const APPEARANCE_BY_KIND = {
   bow: { icon: "hands-pray", tone: "bowing" },
   meditation: { icon: "meditation", tone: "meditation" },
 } as const;
-
-/** Uses no-break spaces, so that a line wraps only between phrases. */
-function joinPhrases(phrases: string[]): string {
-  return phrases.map((phrase) => phrase.replaceAll(" ", "\u00A0")).join("\u00A0· ");
-}
 
 interface SessionRowProps {
   session: PracticeSession;

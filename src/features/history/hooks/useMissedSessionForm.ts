@@ -12,7 +12,11 @@ import { getDayStat, getDisplayedTarget } from "../../../core/records/dayStats";
 import { getLocalTime } from "../../../core/time/offsetDateTimes";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { useTrySave } from "../../../hooks/useTrySave";
-import { buildMissedSession, missedSessionFormSchema } from "../services/missedSession";
+import {
+  buildMissedSession,
+  missedSessionFormSchema,
+  suggestStart,
+} from "../services/missedSession";
 
 const DEFAULT_START_TIME = "06:00";
 
@@ -29,14 +33,15 @@ export function useMissedSessionForm(initialDate: LocalDate) {
   const [sessionId] = useState(generateId);
   const [isSaved, setIsSaved] = useState(false);
   const lastSession = records.bowSessions.at(-1);
+  const usualTime = lastSession ? getLocalTime(lastSession.startedAt) : DEFAULT_START_TIME;
+  const target = getDisplayedTarget(records, dayStat);
 
   const { control, formState, handleSubmit, setError } = useForm({
     resolver: zodResolver(missedSessionFormSchema),
     defaultValues: {
-      date: initialDate,
-      time: lastSession ? getLocalTime(lastSession.startedAt) : DEFAULT_START_TIME,
+      ...suggestStart(initialDate, usualTime, target, clock),
       count: "",
-      target: String(getDisplayedTarget(records, dayStat)),
+      target: String(target),
       durationMin: "",
     },
   });

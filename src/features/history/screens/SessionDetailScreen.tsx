@@ -31,7 +31,10 @@ export function SessionDetailScreen({ route, navigation }: ScreenProps<"SessionD
     setIsConfirmingDelete(false);
     setDeletedSession(session);
     if (await trySave(sessionRepository.deleteSession(sessionId))) {
-      navigation.goBack();
+      // The user may have gone back during the write.
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
       showSnackbar({ message: t("history.detail.deleted") });
     } else {
       setDeletedSession(undefined);

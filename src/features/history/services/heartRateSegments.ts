@@ -5,6 +5,7 @@ import { meanBy } from "es-toolkit/math";
 import type { SessionMetrics } from "../../../models/records";
 
 const TARGET_POINT_COUNT = 120;
+const SMOOTHING_RADIUS_POINTS = 2;
 /** The line is interrupted where the watch had no reading for longer than this. */
 const MAX_GAP_SEC = 6 * HEART_RATE_INTERVAL_SEC;
 
@@ -30,8 +31,20 @@ function averageSamples(samples: HeartRateSample[]): HeartRateSample {
   };
 }
 
-/** Returns the continuous runs of `samples`, downsampled to about `TARGET_POINT_COUNT` in all. */
+/** A centred moving average. Its window narrows at both ends, so the end points keep their values. */
+function smoothSamples(samples: HeartRateSample[]): HeartRateSample[] {
+  return samples.map((_sample, index) => {
+    const radius = Math.min(SMOOTHING_RADIUS_POINTS, index, samples.length - 1 - index);
+    return averageSamples(samples.slice(index - radius, index + radius + 1));
+  });
+}
+
+/** Returns the continuous runs of `samples`, smoothed, with about `TARGET_POINT_COUNT` in all. */
 export function buildHeartRateSegments(samples: HeartRateSample[]): HeartRateSample[][] {
   const samplesPerPoint = Math.ceil(samples.length / TARGET_POINT_COUNT);
-  return splitAtGaps(samples).map((segment) => chunk(segment, samplesPerPoint).map(averageSamples));
+  return splitAtGaps(samples).map((segment) => {
+    const points = chunk(segment, samplesPerPoint).map(averageSamples);
+    // One pass turns the steps between whole-number readings into corners; the second rounds them.
+    return smoothSamples(smoothSamples(points));
+  });
 }

@@ -1,11 +1,19 @@
 import { MAX_BOW_COUNT, MIN_BOW_TARGET } from "@hapjang/contracts/limits";
-import { localDateSchema } from "@hapjang/contracts/primitives";
+import { type LocalDate, localDateSchema } from "@hapjang/contracts/primitives";
 import type { BowSession } from "@hapjang/contracts/sessions";
 import { millisecondsInSecond, minutesInDay, secondsInMinute } from "date-fns/constants";
 import { z } from "zod";
 
 import type { Clock } from "../../../core/platform/Clock";
-import { formatOffsetDateTime, resolveLocalTime } from "../../../core/time/offsetDateTimes";
+import {
+  addSeconds,
+  formatOffsetDateTime,
+  getCurrentDateTime,
+  getLocalDate,
+  getLocalTime,
+  type LocalTime,
+  resolveLocalTime,
+} from "../../../core/time/offsetDateTimes";
 import { createWholeNumberSchema } from "./wholeNumberField";
 
 export const ESTIMATED_SEC_PER_BOW = 9;
@@ -31,6 +39,14 @@ export const missedSessionFormSchema = z.object({
 });
 export type MissedSessionInput = z.input<typeof missedSessionFormSchema>;
 export type MissedSessionValues = z.output<typeof missedSessionFormSchema>;
+
+/** Returns `usualTime` on `date`, or an earlier start if `target` bows would not have ended by now. */
+export function suggestStart(date: LocalDate, usualTime: LocalTime, target: number, clock: Clock) {
+  const usualStart = resolveLocalTime(clock, date, usualTime);
+  const latestStart = addSeconds(getCurrentDateTime(clock), -target * ESTIMATED_SEC_PER_BOW);
+  const start = Date.parse(usualStart) < Date.parse(latestStart) ? usualStart : latestStart;
+  return { date: getLocalDate(start), time: getLocalTime(start) };
+}
 
 export function buildMissedSession(
   id: string,
