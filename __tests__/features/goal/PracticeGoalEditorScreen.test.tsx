@@ -1,18 +1,11 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { practiceGoalsAtom } from "../../../src/atoms/practiceGoalAtoms";
 import { buildDailyBowSessions } from "../../support/buildRecords";
 import { renderAppWithGoals } from "../../support/renderAppWithGoals";
+import { fillField, pressButton, selectOption } from "../../support/userSteps";
 
 const INTENTION_LABEL = "Intention (optional)";
-
-function pressButton(name) {
-  return userEvent.press(screen.getByRole("button", { name }));
-}
-
-function enterText(label, text) {
-  return userEvent.paste(screen.getByLabelText(label), text);
-}
 
 async function openEditor(sessions = []) {
   const app = await renderAppWithGoals([], sessions);
@@ -23,9 +16,9 @@ async function openEditor(sessions = []) {
 
 test("stores a new goal that starts today", async () => {
   const app = await openEditor();
-  await enterText(INTENTION_LABEL, "어머니의 건강");
-  await enterText("Bows a day", "1,080");
-  await userEvent.press(screen.getByRole("radio", { name: "49 days" }));
+  await fillField(INTENTION_LABEL, "어머니의 건강");
+  await fillField("Bows a day", "1,080");
+  await selectOption("49 days");
 
   await pressButton("Make this vow");
 
@@ -36,7 +29,7 @@ test("stores a new goal that starts today", async () => {
 
 test("opens the saved goal without asking to discard", async () => {
   await openEditor();
-  await enterText(INTENTION_LABEL, "For my mother");
+  await fillField(INTENTION_LABEL, "For my mother");
 
   await pressButton("Make this vow");
 
@@ -47,7 +40,7 @@ test("opens the saved goal without asking to discard", async () => {
 test("counts earlier bows when the start date is past", async () => {
   await openEditor(buildDailyBowSessions("2027-03-09", 9));
   await pressButton(/From Mar 10, 2027/);
-  await enterText("First day", "2027-03-01");
+  await fillField("First day", "2027-03-01");
   await pressButton("OK");
 
   await pressButton("Make this vow");
@@ -58,7 +51,7 @@ test("counts earlier bows when the start date is past", async () => {
 test("previews the total and the last day", async () => {
   await openEditor();
 
-  await userEvent.press(screen.getByRole("radio", { name: "100 days" }));
+  await selectOption("100 days");
 
   expect(screen.getByText("10,800 bows in all")).toBeOnTheScreen();
   expect(screen.getByText("Until Thursday, June 17, 2027")).toBeOnTheScreen();
@@ -69,7 +62,7 @@ test.each([
   [INTENTION_LABEL, "Keep it to 200 characters. It has 201 now.", "a".repeat(201)],
 ])("refuses too large a value in '%s' with '%s'", async (label, expectedMessage, text) => {
   const app = await openEditor();
-  await enterText(label, text);
+  await fillField(label, text);
 
   await pressButton("Make this vow");
 
@@ -79,7 +72,7 @@ test.each([
 
 test("keeps the typed text when the write fails", async () => {
   const app = await openEditor();
-  await enterText(INTENTION_LABEL, "For my mother");
+  await fillField(INTENTION_LABEL, "For my mother");
   app.services.storage.shouldFailWrites = true;
 
   await pressButton("Make this vow");
@@ -98,7 +91,7 @@ test.each([
   );
   await pressButton(/Vow fulfilled/);
   await pressButton("Edit vow");
-  await userEvent.press(screen.getByRole("radio", { name: option }));
+  await selectOption(option);
 
   await pressButton("Save");
 
@@ -116,7 +109,7 @@ describe("going back", () => {
 
   test("keeps typed text when the user chooses to keep editing", async () => {
     await openEditor();
-    await enterText(INTENTION_LABEL, "For my mother");
+    await fillField(INTENTION_LABEL, "For my mother");
 
     await pressButton("Back");
     await pressButton("Keep editing");
@@ -126,7 +119,7 @@ describe("going back", () => {
 
   test("closes the form when the user chooses to discard", async () => {
     await openEditor();
-    await enterText(INTENTION_LABEL, "For my mother");
+    await fillField(INTENTION_LABEL, "For my mother");
 
     await pressButton("Back");
     await pressButton("Discard");

@@ -1,15 +1,12 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { buildBowSession } from "../../../dev/samples/buildSessions";
 import { practiceGoalsAtom } from "../../../src/atoms/practiceGoalAtoms";
 import { buildDailyBowSessions } from "../../support/buildRecords";
 import { renderAppWithGoals } from "../../support/renderAppWithGoals";
+import { closeCelebration, pressButton } from "../../support/userSteps";
 
 const HUNDRED_DAY_GOAL = { dayCount: 100, startDate: "2027-02-02", intention: "For my mother" };
-
-function pressButton(name) {
-  return userEvent.press(screen.getByRole("button", { name }));
-}
 
 describe("Today's card", () => {
   test("shows the day and the bows that remain", async () => {
@@ -100,7 +97,7 @@ describe("the celebration", () => {
     await act(() => app.sessionRepository.addSession(weekSessions[6]));
     expect(screen.queryByRole("heading", { name: "Vow fulfilled" })).toBeNull();
 
-    await pressButton("Continue");
+    await closeCelebration();
 
     expect(screen.getByRole("heading", { name: "Vow fulfilled" })).toBeOnTheScreen();
   });
@@ -114,7 +111,7 @@ describe("the celebration", () => {
   test("is stored as seen when closed", async () => {
     const app = await renderAppWithGoals([{}], weekSessions);
 
-    await pressButton("Continue");
+    await closeCelebration();
 
     expect(app.store.get(practiceGoalsAtom)).toMatchObject([{ isCelebrated: true }]);
   });
@@ -123,7 +120,7 @@ describe("the celebration", () => {
     const app = await renderAppWithGoals([{}], weekSessions);
     app.services.storage.shouldFailWrites = true;
 
-    await pressButton("Continue");
+    await closeCelebration();
 
     expect(screen.queryByRole("heading", { name: "Vow fulfilled" })).toBeNull();
   });

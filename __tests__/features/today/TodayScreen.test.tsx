@@ -1,10 +1,11 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { buildBowSession } from "../../../dev/samples/buildSessions";
 import { settingsStoreAtom } from "../../../src/atoms/preferenceAtoms";
 import { buildDailyBowSessions } from "../../support/buildRecords";
 import { renderApp } from "../../support/renderApp";
 import { createTestServices } from "../../support/startTestApp";
+import { pressButton } from "../../support/userSteps";
 
 test("shows today's bows against the day's largest target", async () => {
   await renderApp({
@@ -39,7 +40,7 @@ test("ends the streak at midnight without a restart", async () => {
 
   await act(() => jest.advanceTimersByTimeAsync(60_000));
 
-  expect(screen.getByText("No streak yet")).toBeOnTheScreen();
+  expect(screen.getByText("A fresh start")).toBeOnTheScreen();
 });
 
 test("restores the streak when yesterday's session arrives late", async () => {
@@ -85,7 +86,7 @@ test("reports a damaged record until the user dismisses the notice", async () =>
   await renderApp({ services });
   expect(screen.getByText(/One saved item was damaged/)).toBeOnTheScreen();
 
-  await userEvent.press(screen.getByRole("button", { name: "OK" }));
+  await pressButton("OK");
 
   expect(screen.queryByText(/One saved item was damaged/)).toBeNull();
 });

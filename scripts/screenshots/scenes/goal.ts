@@ -5,6 +5,7 @@ import {
   practiceGoalsDefinition,
 } from "../../../src/models/practiceGoal";
 import type { Scene, SceneContext } from "../Scene";
+import { fillField, pressButton, pressRow } from "../steps/navigation";
 import { restartWithValues } from "../steps/storage";
 
 const INTENTIONS = {
@@ -33,24 +34,23 @@ function storeGoals(context: SceneContext, ...goals: Partial<PracticeGoal>[]) {
 
 async function openCurrentGoal(context: SceneContext, ...goals: Partial<PracticeGoal>[]) {
   await storeGoals(context, ...goals);
-  await context.phone.getByText(context.t("goal.cardTitle")).click();
+  await pressRow(context, context.t("goal.cardTitle"));
 }
 
-function openIntroduction({ phone, t }: SceneContext) {
-  return phone.getByText(t("goal.invitation")).click();
+function openIntroduction(context: SceneContext) {
+  return pressRow(context, context.t("goal.create"));
 }
 
 async function openPastGoal(context: SceneContext, status: "completed" | "ended") {
   await storeGoals(context, GOALS[status]);
   await openIntroduction(context);
-  await context.phone.getByText(context.t(`goal.status.${status}`)).click();
+  await pressRow(context, context.t(`goal.status.${status}`));
 }
 
 async function openEditor(context: SceneContext, intention: string) {
-  const { phone, t } = context;
   await openIntroduction(context);
-  await phone.getByRole("button", { name: t("goal.create"), exact: true }).click();
-  await phone.getByLabel(t("goal.editor.intention")).fill(intention);
+  await pressButton(context, context.t("goal.create"));
+  await fillField(context, context.t("goal.editor.intention"), intention);
 }
 
 export const scenes: Scene[] = [
@@ -86,7 +86,7 @@ export const scenes: Scene[] = [
     name: "goal-end-confirmation",
     async prepare(context) {
       await openCurrentGoal(context, GOALS.oneWeek);
-      await context.phone.getByText(context.t("goal.end.button")).click();
+      await pressButton(context, context.t("goal.end.button"));
     },
   },
   { name: "goal-editor-new", prepare: (context) => openEditor(context, "") },
@@ -95,15 +95,15 @@ export const scenes: Scene[] = [
     height: 860,
     async prepare(context) {
       await openEditor(context, INTENTIONS[context.language].repeat(9));
-      await context.phone.getByLabel(context.t("goal.editor.dailyBowCount")).fill("3001");
-      await context.phone.getByText(context.t("goal.editor.submit")).click();
+      await fillField(context, context.t("goal.editor.dailyBowCount"), "3001");
+      await pressButton(context, context.t("goal.editor.submit"));
     },
   },
   {
     name: "goal-editor-discard",
     async prepare(context) {
       await openEditor(context, INTENTIONS[context.language]);
-      await context.phone.getByRole("button", { name: context.t("common.back") }).click();
+      await pressButton(context, context.t("common.back"));
     },
   },
 ];

@@ -1,4 +1,17 @@
+import { WATCH_PROTOCOL_VERSION, type WatchMessage } from "@hapjang/contracts/watchMessages";
+
+import { buildBowSession } from "../../../dev/samples/buildSessions";
 import type { Scene } from "../Scene";
+import { restartWithValues } from "../steps/storage";
+
+const BOW_SESSION_MESSAGE: WatchMessage = {
+  version: WATCH_PROTOCOL_VERSION,
+  type: "bowSessionFinished",
+  messageId: crypto.randomUUID(),
+  session: buildBowSession(),
+  heartRateSeries: [],
+  bowsPerMinute: [],
+};
 
 export const scenes: Scene[] = [
   { name: "today-filled" },
@@ -18,19 +31,27 @@ export const scenes: Scene[] = [
       page.evaluate(() => window.hapjang.services.watchBridge.sendToPhone('{"version":2}')),
   },
   {
+    name: "today-storage-full",
+    prepare: ({ page }) =>
+      page.evaluate((text) => {
+        const { storage, watchBridge } = window.hapjang.services;
+        storage.shouldFailWrites = true;
+        watchBridge.sendToPhone(text);
+      }, JSON.stringify(BOW_SESSION_MESSAGE)),
+  },
+  {
+    name: "today-streak-hidden",
+    prepare: (context) =>
+      restartWithValues(context, {
+        settings: { hasCompletedOnboarding: true, isStreakVisible: false },
+      }),
+  },
+  {
     name: "today-damaged-record",
-    async prepare({ page }) {
-      await page.evaluate(() =>
-        window.hapjang.services.storage.setMany({ "sessions/2026-01": "{" }),
-      );
-      await page.reload();
-    },
+    prepare: (context) => restartWithValues(context, { "sessions/2026-01": {} }),
   },
   {
     name: "today-newer-format",
-    async prepare({ page }) {
-      await page.evaluate(() => window.hapjang.services.storage.setMany({ formatVersion: "2" }));
-      await page.reload();
-    },
+    prepare: (context) => restartWithValues(context, { formatVersion: 2 }),
   },
 ];

@@ -20,13 +20,7 @@ export function GoalHeroCard({ progress }: { progress: GoalProgress }) {
 
   return (
     <DawnCard groundHeight={64} style={styles.card}>
-      <View
-        accessible
-        role="img"
-        aria-label={`${statusText}, ${metDaysText}`}
-
-        style={styles.ring}
-      >
+      <View accessible role="img" aria-label={`${statusText}, ${metDaysText}`} style={styles.ring}>
         <GoalBeadRing dayCount={goal.dayCount} days={progress.days} width="100%">
           <Text
             variant="titleMedium"

@@ -25,7 +25,7 @@ export function GoalRemovalButton({ progress: { goal, status } }: { progress: Go
     setPendingAction(null);
     if (pendingAction === "end") {
       await saveGoal({ ...goal, stopDate: today });
-    } else if (await deleteGoal(goal.id)) {
+    } else if ((await deleteGoal(goal.id)) && navigation.isFocused()) {
       navigation.goBack();
     }
   }

@@ -1,10 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { IconCircle } from "../../../components/IconCircle";
 import { ListCard } from "../../../components/ListCard";
 import { ListRow } from "../../../components/ListRow";
+import { spacing } from "../../../theme/spacing";
 import { goalProgressListAtom } from "../atoms";
 import { type GoalProgress, isGoalOpen } from "../services/goalProgress";
 import { GoalCelebration } from "./GoalCelebration";
@@ -34,7 +36,11 @@ export function PracticeGoalCard() {
       {currentGoals.length === 0 && (
         <ListCard>
           <ListRow
-            leading={<IconCircle icon="hands-pray" tone="bowing" size={56} />}
+            leading={
+              <View style={styles.icon}>
+                <IconCircle icon="hands-pray" tone="bowing" size={56} />
+              </View>
+            }
             title={t("goal.create")}
             description={t("goal.invitation")}
             onPress={() => navigation.navigate("PracticeGoal")}
@@ -45,3 +51,8 @@ export function PracticeGoalCard() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Makes the row as tall as Today's other cards.
+  icon: { marginVertical: spacing.xxs },
+});

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 
 import { settingsAtom } from "../../../atoms/preferenceAtoms";
-import { streakAtom, weekStatsAtom } from "../../../atoms/recordAtoms";
+import { dayStatsAtom, streakAtom, weekStatsAtom } from "../../../atoms/recordAtoms";
 import { DawnCard } from "../../../components/DawnCard";
 import { WeekDots } from "../../../components/WeekDots";
 import { hasBows } from "../../../core/records/streaks";
@@ -17,6 +17,8 @@ export function BowSummaryCard() {
   const { isStreakVisible } = useAtomValue(settingsAtom);
   const streak = useAtomValue(streakAtom);
   const weekStats = useAtomValue(weekStatsAtom);
+  const hasEverBowed = useAtomValue(dayStatsAtom).some(hasBows);
+  const noStreakText = t(hasEverBowed ? "today.streakEnded" : "common.noStreak");
 
   return (
     <DawnCard style={styles.card}>
@@ -24,7 +26,7 @@ export function BowSummaryCard() {
       <View style={[styles.footer, !isStreakVisible && styles.centeredFooter]}>
         {isStreakVisible && (
           <Text variant="titleMedium" maxFontSizeMultiplier={1.3} style={styles.streak}>
-            {streak > 0 ? t("common.streak", { count: streak }) : t("common.noStreak")}
+            {streak > 0 ? t("common.streak", { count: streak }) : noStreakText}
           </Text>
         )}
         <WeekDots

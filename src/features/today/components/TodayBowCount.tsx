@@ -12,6 +12,8 @@ import { spacing } from "../../../theme/spacing";
 
 const RING_SIZE = 212;
 const MAX_FONT_SCALE = 1.15;
+/** Four digits do not fit in the ring at the largest size. */
+const MAX_LARGE_COUNT = 999;
 
 export function TodayBowCount() {
   const { t } = useTranslation();
@@ -20,6 +22,7 @@ export function TodayBowCount() {
   const todayStat = useAtomValue(todayStatAtom);
   const { bowCount } = todayStat;
   const target = getDisplayedTarget(records, todayStat);
+  const isLarge = bowCount <= MAX_LARGE_COUNT;
 
   return (
     <View
@@ -33,9 +36,9 @@ export function TodayBowCount() {
           {t("today.bowsToday")}
         </Text>
         <Text
-          variant={bowCount < 1000 ? "displayLarge" : "displayMedium"}
+          variant={isLarge ? "displayLarge" : "displayMedium"}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={[styles.text, styles.count]}
+          style={[styles.text, isLarge ? styles.largeCount : styles.mediumCount]}
         >
           {formatNumber(bowCount)}
         </Text>
@@ -53,5 +56,6 @@ const styles = StyleSheet.create({
   ring: { alignSelf: "center" },
   text: { color: dawnColors.text },
   // Newsreader's figures sit high in their line.
-  count: { marginTop: spacing.xs, marginBottom: -spacing.sm },
+  largeCount: { marginTop: spacing.xs, marginBottom: -spacing.sm },
+  mediumCount: { marginTop: spacing.xs, marginBottom: -spacing.xxs },
 });
