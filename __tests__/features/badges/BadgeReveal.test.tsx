@@ -1,17 +1,14 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { BackHandler } from "react-native";
 
 import { buildBowSession } from "../../../dev/samples/buildSessions";
 import { unrevealedBadgeKeysAtom } from "../../../src/atoms/badgeAtoms";
 import { renderApp } from "../../support/renderApp";
 import { startTestApp } from "../../support/startTestApp";
+import { closeCelebration, pressButton } from "../../support/userSteps";
 
 function addBows(app, count) {
   return act(() => app.sessionRepository.addSession(buildBowSession({ count })));
-}
-
-function pressContinue() {
-  return userEvent.press(screen.getByRole("button", { name: "Continue" }));
 }
 
 test("reveals a new badge by name", async () => {
@@ -40,7 +37,7 @@ test("points to the Badges tab instead of listing nine names", async () => {
 test("closes for all badges with one press", async () => {
   await addBows(await renderApp(), 54);
 
-  await pressContinue();
+  await closeCelebration();
 
   expect(screen.queryByLabelText(/new badge/i)).toBeNull();
 });
@@ -48,7 +45,7 @@ test("closes for all badges with one press", async () => {
 test("does not reveal a badge again after a restart", async () => {
   const app = await renderApp();
   await addBows(app, 3);
-  await pressContinue();
+  await closeCelebration();
 
   const restartedApp = await startTestApp(app.services);
 
@@ -60,7 +57,7 @@ test("closes even when storage is full", async () => {
   await addBows(app, 3);
   app.services.storage.shouldFailWrites = true;
 
-  await pressContinue();
+  await closeCelebration();
 
   expect(screen.queryByLabelText("New badge")).toBeNull();
 });
@@ -78,11 +75,11 @@ test("closes with Android's back button", async () => {
 
 test("waits until the user is back on a tab", async () => {
   const app = await renderApp();
-  await userEvent.press(screen.getByRole("button", { name: /Make a vow/ }));
+  await pressButton(/Make a vow/);
   await addBows(app, 3);
   expect(screen.queryByLabelText("New badge")).toBeNull();
 
-  await userEvent.press(screen.getByRole("button", { name: "Back" }));
+  await pressButton("Back");
 
   expect(screen.getByLabelText("New badge")).toBeOnTheScreen();
 });

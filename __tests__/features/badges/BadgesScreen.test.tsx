@@ -1,5 +1,5 @@
 import { BADGE_KEYS } from "@hapjang/contracts/badgeKeys";
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { buildBowSession, buildMeditationSession } from "../../../dev/samples/buildSessions";
 import { sharedBadgeStoreAtom } from "../../../src/atoms/badgeAtoms";
@@ -7,12 +7,13 @@ import { settingsStoreAtom } from "../../../src/atoms/preferenceAtoms";
 import { buildDailyBowSessions } from "../../support/buildRecords";
 import { renderApp } from "../../support/renderApp";
 import { createTestServices } from "../../support/startTestApp";
+import { pressButton } from "../../support/userSteps";
 
 async function openBadges(sessions = [], today = "2027-03-10") {
   const services = createTestServices();
   services.clock.setNow(`${today}T09:00:00+09:00`);
   const app = await renderApp({ services, sessions });
-  await userEvent.press(screen.getByRole("button", { name: /Next badge/ }));
+  await pressButton(/Next badge/);
   return app;
 }
 
@@ -95,7 +96,7 @@ describe("the detail sheet", () => {
   test("says how a badge is earned and how far along it is", async () => {
     await openBadges([buildBowSession()]);
 
-    await userEvent.press(getTile("3,000 bows"));
+    await pressButton("3,000 bows");
 
     expect(screen.getByText("Make 3,000 bows in all.")).toBeOnTheScreen();
     expect(screen.getByText("108 of 3,000 bows · likely on Apr 6")).toBeOnTheScreen();
@@ -103,9 +104,9 @@ describe("the detail sheet", () => {
 
   test("opens the session that earned the badge", async () => {
     await openBadges([buildBowSession()]);
-    await userEvent.press(getTile("First 108"));
+    await pressButton("First 108");
 
-    await userEvent.press(screen.getByRole("button", { name: "View session" }));
+    await pressButton("View session");
 
     expect(await screen.findByText("Bow session")).toBeOnTheScreen();
   });
@@ -113,16 +114,16 @@ describe("the detail sheet", () => {
   test("explains that a shared badge stays", async () => {
     await shareBadges(await openBadges([buildBowSession()]), ["first-108"]);
 
-    await userEvent.press(getTile("First 108"));
+    await pressButton("First 108");
 
     expect(screen.getByText(/it stays yours/)).toBeOnTheScreen();
   });
 
   test("closes with its button", async () => {
     await openBadges();
-    await userEvent.press(screen.getByRole("button", { name: /Next up/ }));
+    await pressButton(/Next up/);
 
-    await userEvent.press(screen.getByRole("button", { name: "Close" }));
+    await pressButton("Close");
 
     expect(screen.queryByText("How it is earned")).toBeNull();
   });

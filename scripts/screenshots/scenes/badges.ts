@@ -3,24 +3,22 @@ import { BADGE_KEYS, type BadgeKey } from "@hapjang/contracts/badgeKeys";
 import { buildBowSession } from "../../../dev/samples/buildSessions";
 import { revealedBadgeKeysDefinition, sharedBadgesDefinition } from "../../../src/models/badges";
 import type { Scene, SceneContext } from "../Scene";
+import { openTab, pressRow } from "../steps/navigation";
 import { restartWithValues } from "../steps/storage";
 
 const ALL_SHARED_BADGES = BADGE_KEYS.map((key) => ({ key, earnedAt: "2026-12-22T05:00:00+09:00" }));
 
-function openBadges({ phone, t }: SceneContext) {
-  return phone.getByLabel(t("common.tabs.Badges"), { exact: true }).click();
+function openBadges(context: SceneContext) {
+  return openTab(context, "Badges");
 }
 
 async function openDetail(context: SceneContext, key: BadgeKey) {
   await openBadges(context);
-  await context.phone.getByText(context.t(`badges.names.${key}`), { exact: true }).click();
+  await pressRow(context, context.t(`badges.names.${key}`));
 }
 
-function earnAllBadges(context: SceneContext, revealedKeys: BadgeKey[]) {
-  return restartWithValues(context, {
-    [sharedBadgesDefinition.key]: ALL_SHARED_BADGES,
-    [revealedBadgeKeysDefinition.key]: revealedKeys,
-  });
+function earnAllBadges(context: SceneContext) {
+  return restartWithValues(context, { [sharedBadgesDefinition.key]: ALL_SHARED_BADGES });
 }
 
 async function addBows({ page, phone, t }: SceneContext, count: number) {
@@ -38,7 +36,7 @@ export const scenes: Scene[] = [
     name: "badges-all-earned",
     height: 2000,
     async prepare(context) {
-      await earnAllBadges(context, BADGE_KEYS);
+      await earnAllBadges(context);
       await openBadges(context);
     },
   },
@@ -48,11 +46,15 @@ export const scenes: Scene[] = [
   {
     name: "badges-detail-shared",
     async prepare(context) {
-      await earnAllBadges(context, BADGE_KEYS);
+      await earnAllBadges(context);
       await openDetail(context, "bodhi-day");
     },
   },
   { name: "badges-reveal-one", sample: "empty", prepare: (context) => addBows(context, 3) },
   { name: "badges-reveal-several", sample: "empty", prepare: (context) => addBows(context, 108) },
-  { name: "badges-reveal-all", prepare: (context) => earnAllBadges(context, []) },
+  {
+    name: "badges-reveal-all",
+    sample: "overfull",
+    prepare: (context) => restartWithValues(context, { [revealedBadgeKeysDefinition.key]: [] }),
+  },
 ];

@@ -1,45 +1,32 @@
 import { useIsFocused } from "@react-navigation/native";
-import { union } from "es-toolkit/array";
 import { useAtomValue, useSetAtom } from "jotai";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import {
-  dismissedBadgeKeysAtom,
-  revealedBadgeStoreAtom,
-  unrevealedBadgeKeysAtom,
-} from "../../../atoms/badgeAtoms";
+import { markBadgesRevealedAtom, unrevealedBadgeKeysAtom } from "../../../atoms/badgeAtoms";
 import { BadgeIcon } from "../../../components/BadgeIcon";
 import { MedalCelebration } from "../../../components/MedalCelebration";
+import { joinPhrases } from "../../../core/i18n/joinPhrases";
 import { useTrySave } from "../../../hooks/useTrySave";
 import { spacing } from "../../../theme/spacing";
 
 const GRID_WIDTH = 272;
 const MAX_MEDAL_SIZE = 176;
 const MAX_LISTED_NAME_COUNT = 8;
-const NO_BREAK_SPACE = "\u00A0";
 
 /** Reveals all new badges together. It waits for its screen's focus, so it interrupts no form. */
 export function BadgeReveal() {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const trySave = useTrySave();
-  const revealedBadgeStore = useAtomValue(revealedBadgeStoreAtom);
-  const setDismissedKeys = useSetAtom(dismissedBadgeKeysAtom);
+  const markBadgesRevealed = useSetAtom(markBadgesRevealedAtom);
   const newKeys = useAtomValue(unrevealedBadgeKeysAtom);
   const [firstKey] = newKeys;
   if (!firstKey || !isFocused) {
     return null;
   }
 
-  function dismissReveal() {
-    setDismissedKeys((keys) => union(keys, newKeys));
-    void trySave(revealedBadgeStore.update((keys) => union(keys, newKeys)));
-  }
-
-  const nameList = newKeys
-    .map((key) => t(`badges.names.${key}`).replaceAll(" ", NO_BREAK_SPACE))
-    .join(`${NO_BREAK_SPACE}· `);
+  const nameList = joinPhrases(newKeys.map((key) => t(`badges.names.${key}`)));
   const summary =
     newKeys.length <= MAX_LISTED_NAME_COUNT ? nameList : t("badges.reveal.manyMessage");
   const isSingle = newKeys.length === 1;
@@ -51,7 +38,7 @@ export function BadgeReveal() {
       overline={t("badges.reveal.heading", { count: newKeys.length })}
       title={isSingle ? t(`badges.names.${firstKey}`) : t("badges.reveal.severalTitle")}
       message={isSingle ? t(`badges.meanings.${firstKey}`) : summary}
-      onDismiss={dismissReveal}
+      onDismiss={() => trySave(markBadgesRevealed(newKeys))}
     >
       <View style={styles.grid}>
         {newKeys.map((key) => (
