@@ -163,7 +163,7 @@ const groupScenes: Scene[] = [
       await pressButton(context, t("groups.join.actionLabel", { name: t("groups.names.silent") }));
     },
   },
-  { name: "groups-detail-filled", height: 1200, prepare: openGroup },
+  { name: "groups-detail-filled", height: 1300, prepare: openGroup },
   {
     name: "groups-detail-silent",
     prepare: (context) => joinAsNewMember(context, context.t("groups.names.silent"), "Still Water"),
