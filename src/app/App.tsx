@@ -4,15 +4,18 @@ import { I18nextProvider } from "react-i18next";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
+import { deviceServicesAtom } from "../atoms/deviceAtoms";
 import { i18nAtom } from "../atoms/preferenceAtoms";
 import { queryClientAtom } from "../atoms/queryClientAtom";
 import type { AppStore } from "../atoms/serviceAtoms";
+import { ModalBackground } from "../components/ModalPortal";
 import {
   type PlatformComponents,
   PlatformComponentsContext,
 } from "../components/PlatformComponents";
 import { StackNavigator } from "../navigation/StackNavigator";
 import { DatabaseGate } from "./DatabaseGate";
+import { ErrorBoundary } from "./ErrorBoundary";
 import { ThemeProviders } from "./ThemeProviders";
 
 interface AppProps {
@@ -28,11 +31,16 @@ export function App({ store, components }: AppProps) {
           <PlatformComponentsContext value={components}>
             <GestureHandlerRootView>
               <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-                <ThemeProviders>
-                  <DatabaseGate>
-                    <StackNavigator />
-                  </DatabaseGate>
-                </ThemeProviders>
+                {/* Outside the theme, whose portal host renders the dialogs. */}
+                <ErrorBoundary reportError={store.get(deviceServicesAtom).reportError}>
+                  <ThemeProviders>
+                    <DatabaseGate>
+                      <ModalBackground>
+                        <StackNavigator />
+                      </ModalBackground>
+                    </DatabaseGate>
+                  </ThemeProviders>
+                </ErrorBoundary>
               </SafeAreaProvider>
             </GestureHandlerRootView>
           </PlatformComponentsContext>

@@ -1,22 +1,17 @@
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { SafeAreaView } from "react-native-safe-area-context";
 
 import { databaseAtom, databaseStateAtom } from "../atoms/deviceAtoms";
 import { EmptyState } from "../components/EmptyState";
 import { Skeleton } from "../components/Skeleton";
-import { spacing } from "../theme/spacing";
-import { useAppTheme } from "../theme/themes";
+import { FallbackLayout } from "./FallbackLayout";
 
-const APP_BAR_HEIGHT = 64;
 const TODAY_CARD_HEIGHTS = [300, 88, 88, 152];
 
 /** Renders `children` only after everything stored has loaded, so a failed read never looks empty. */
 export function DatabaseGate({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
   const database = useAtomValue(databaseAtom);
   const { status } = useAtomValue(databaseStateAtom);
 
@@ -24,7 +19,7 @@ export function DatabaseGate({ children }: { children: ReactNode }) {
     return children;
   }
   return (
-    <SafeAreaView style={[styles.container, { backgroundColor: colors.background }]}>
+    <FallbackLayout>
       {status === "loading" && <Skeleton cardHeights={TODAY_CARD_HEIGHTS} />}
       {status === "failed" && (
         <EmptyState
@@ -41,15 +36,6 @@ export function DatabaseGate({ children }: { children: ReactNode }) {
           message={t("common.database.newerFormatMessage")}
         />
       )}
-    </SafeAreaView>
+    </FallbackLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  container: {
-    flex: 1,
-    paddingHorizontal: spacing.md,
-    paddingVertical: APP_BAR_HEIGHT,
-    overflow: "hidden",
-  },
-});

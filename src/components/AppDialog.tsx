@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
-import { Dialog, Portal } from "react-native-paper";
+import { Dialog } from "react-native-paper";
 
 import { cornerRadius, spacing } from "../theme/spacing";
+import { ModalPortal } from "./ModalPortal";
 
 interface AppDialogProps {
   title: string;
@@ -15,25 +16,36 @@ interface AppDialogProps {
 /** A dialog that is open while it is mounted. It scrolls, and stays above the keyboard. */
 export function AppDialog({ title, actions, onDismiss, children }: AppDialogProps) {
   return (
-    <Portal>
+    <ModalPortal>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={styles.fill}>
           <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
             <Dialog.Title>{title}</Dialog.Title>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               {children}
             </ScrollView>
             <View style={styles.actions}>{actions}</View>
           </Dialog>
         </View>
       </KeyboardAvoidingView>
-    </Portal>
+    </ModalPortal>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  dialog: { maxHeight: "90%", marginHorizontal: spacing.md, borderRadius: cornerRadius.hero },
+  dialog: {
+    flexShrink: 1,
+    // On iOS this is relative to Paper's outer shadow view, so less than 100% clips every dialog.
+    maxHeight: "100%",
+    marginHorizontal: spacing.md,
+    marginVertical: spacing.lg,
+    borderRadius: cornerRadius.hero,
+  },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   actions: {
     flexDirection: "row",

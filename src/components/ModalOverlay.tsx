@@ -1,7 +1,8 @@
 import { type ReactNode, useEffect } from "react";
 import { BackHandler, StyleSheet } from "react-native";
-import { Portal } from "react-native-paper";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+
+import { ModalPortal } from "./ModalPortal";
 
 interface ModalOverlayProps {
   accessibilityLabel: string;
@@ -47,8 +48,8 @@ function OverlayContent({
 /** Covers the whole window, safe areas included, while it is mounted. */
 export function ModalOverlay(props: ModalOverlayProps) {
   return (
-    <Portal>
+    <ModalPortal>
       <OverlayContent {...props} />
-    </Portal>
+    </ModalPortal>
   );
 }

@@ -4,7 +4,7 @@ import {
   MIN_NICKNAME_LENGTH,
   nicknameSchema,
 } from "@hapjang/contracts/nickname";
-import { useController, useForm } from "react-hook-form";
+import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
@@ -34,16 +34,11 @@ export function NicknameForm({
   const { control, handleSubmit, setError, formState } = useForm({
     defaultValues: { nickname: initialNickname ?? "" },
   });
-  const { field, fieldState } = useController({
-    control,
-    name: "nickname",
-    rules: {
-      validate(text) {
-        const violation = findNicknameViolation(text);
-        return violation ? t(`account.nickname.violations.${violation}`, LENGTH_LIMITS) : true;
-      },
-    },
-  });
+
+  function validateNickname(text: string) {
+    const violation = findNicknameViolation(text);
+    return violation ? t(`account.nickname.violations.${violation}`, LENGTH_LIMITS) : true;
+  }
 
   const submitForm = handleSubmit(async ({ nickname }) => {
     try {
@@ -59,7 +54,6 @@ export function NicknameForm({
       onDismiss={formState.isDirty ? Keyboard.dismiss : onCancel}
       actions={
         <>
-          {" "}
           <AppButton onPress={onCancel}>{t("common.cancel")}</AppButton>
           <AppButton
             mode="contained"
@@ -72,18 +66,25 @@ export function NicknameForm({
         </>
       }
     >
-      <TextField
-        label={t("account.nickname.label")}
-        hint={t("account.nickname.hint", LENGTH_LIMITS)}
-        errorMessage={fieldState.error?.message}
-        value={field.value}
-        onChangeText={field.onChange}
-        onBlur={field.onBlur}
-        onSubmitEditing={formState.isSubmitting ? undefined : submitForm}
-        autoFocus
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="done"
+      <Controller
+        control={control}
+        name="nickname"
+        rules={{ validate: validateNickname }}
+        render={({ field, fieldState }) => (
+          <TextField
+            label={t("account.nickname.label")}
+            hint={t("account.nickname.hint", LENGTH_LIMITS)}
+            errorMessage={fieldState.error?.message}
+            value={field.value}
+            onChangeText={field.onChange}
+            onBlur={field.onBlur}
+            onSubmitEditing={formState.isSubmitting ? undefined : submitForm}
+            autoFocus
+            autoComplete="off"
+            autoCorrect={false}
+            returnKeyType="done"
+          />
+        )}
       />
     </AppDialog>
   );
