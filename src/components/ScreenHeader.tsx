@@ -8,6 +8,9 @@ import { spacing } from "../theme/spacing";
 import { useAppTheme } from "../theme/themes";
 import { AppIconButton } from "./AppIconButton";
 
+/** The app bar has one line and a fixed height. */
+const MAX_TITLE_FONT_SCALE = 1.5;
+
 interface ScreenHeaderProps {
   title: string;
   isTab: boolean;
@@ -29,7 +32,11 @@ export function ScreenHeader({ title, isTab, actions }: ScreenHeaderProps) {
           onPress={() => navigation.goBack()}
         />
       )}
-      <Appbar.Content title={title} style={isTab ? styles.tabTitle : styles.stackTitle} />
+      <Appbar.Content
+        title={title}
+        titleMaxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        style={isTab ? styles.tabTitle : styles.stackTitle}
+      />
       {actions}
       {isTab && (
         <AppIconButton

@@ -4,12 +4,14 @@ import { StyleSheet } from "react-native";
 import { Snackbar } from "react-native-paper";
 
 import { snackbarAtom } from "../atoms/snackbarAtom";
+import { useVoiceOverAnnouncement } from "../hooks/useVoiceOverAnnouncement";
 import { cornerRadius } from "../theme/spacing";
 
 /** Shows `snackbarAtom` at the bottom of the focused screen. */
 export function SnackbarHost() {
   const [content, setContent] = useAtom(snackbarAtom);
   const isFocused = useIsFocused();
+  useVoiceOverAnnouncement(isFocused ? content?.message : undefined);
   if (!content || !isFocused) {
     return null;
   }

@@ -14,7 +14,8 @@ export function SwitchRow({ value, disabled, onValueChange, ...rowProps }: Switc
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          // React Native's `Switch` ignores `aria-label`.
+          accessibilityLabel={rowProps.title}
           value={value}
           disabled={disabled}
           onValueChange={onValueChange}

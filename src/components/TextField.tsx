@@ -1,8 +1,9 @@
 import { StyleSheet, View } from "react-native";
-import { Text, TextInput, type TextInputProps } from "react-native-paper";
+import { TextInput, type TextInputProps } from "react-native-paper";
 
 import { cornerRadius, spacing } from "../theme/spacing";
 import { useAppTheme } from "../theme/themes";
+import { FieldError } from "./FieldError";
 import { SecondaryText } from "./SecondaryText";
 
 interface TextFieldProps extends Omit<TextInputProps, "label" | "error" | "ref"> {
@@ -27,9 +28,7 @@ export function TextField({ label, hint, errorMessage, ...inputProps }: TextFiel
         {...inputProps}
       />
       {errorMessage ? (
-        <Text role="alert" aria-live="polite" variant="bodySmall" style={{ color: colors.error }}>
-          {errorMessage}
-        </Text>
+        <FieldError message={errorMessage} />
       ) : (
         hint !== undefined && <SecondaryText>{hint}</SecondaryText>
       )}
