@@ -1,4 +1,4 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
+import DateTimePicker, { type AndroidNativeProps } from "@react-native-community/datetimepicker";
 import { useAtomValue } from "jotai";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,6 +10,12 @@ import { AppDialog } from "../components/AppDialog";
 import type { DatePickerProps } from "../components/PlatformComponents";
 import { getLocalDate, getLocalTime } from "../core/time/offsetDateTimes";
 import { useAppTheme } from "../theme/themes";
+
+/** Keeps its first props, because the library resets the user's selection when a handler changes. */
+function AndroidPickerDialog(props: AndroidNativeProps) {
+  const [initialProps] = useState(props);
+  return <DateTimePicker {...initialProps} />;
+}
 
 /** Android's picker is a dialog of its own. The iOS picker is a view, so it is put in ours. */
 export function NativeDatePicker({
@@ -44,7 +50,7 @@ export function NativeDatePicker({
 
   if (Platform.OS === "android") {
     return (
-      <DateTimePicker
+      <AndroidPickerDialog
         {...pickerProps}
         onValueChange={(_event, date) => confirmDate(date)}
         onDismiss={onDismiss}
