@@ -18,11 +18,20 @@ const getWallTimeFormat = memoize(
     }),
 );
 
+/** Despite `hourCycle`, Hermes can give `5:00 pm` on iOS and `24:05` on Android. */
+function convertTo24Hour(hour: number, wallTime: string): number {
+  if (!/[ap]m/i.test(wallTime)) {
+    return hour % 24;
+  }
+  return (hour % 12) + (/pm/i.test(wallTime) ? 12 : 0);
+}
+
 /** On Hermes, `Date.getTimezoneOffset` keeps the time zone in which the process started. */
 function getUtcOffsetMin(epochMs = Date.now()): number {
   const wallTime = getWallTimeFormat(getTimeZone()).format(epochMs);
-  const [day, month = NaN, year = NaN, hour, minute] = wallTime.split(/\D+/).map(Number);
-  const wallTimeMin = Date.UTC(year, month - 1, day, hour, minute) / millisecondsInMinute;
+  const [day, month = NaN, year = NaN, hour = NaN, minute] = wallTime.split(/\D+/).map(Number);
+  const hourOfDay = convertTo24Hour(hour, wallTime);
+  const wallTimeMin = Date.UTC(year, month - 1, day, hourOfDay, minute) / millisecondsInMinute;
   return wallTimeMin - Math.floor(epochMs / millisecondsInMinute);
 }
 
