@@ -1,4 +1,5 @@
 import type { BadgeKey } from "@hapjang/contracts/badgeKeys";
+import { memo } from "react";
 
 import { getBadgeCategory } from "../core/badges/badgeRules";
 import { Medal } from "./Medal";
@@ -52,7 +53,7 @@ interface BadgeIconProps {
   isLocked?: boolean;
 }
 
-export function BadgeIcon({ badgeKey, size, isLocked }: BadgeIconProps) {
+function BadgeMedal({ badgeKey, size, isLocked }: BadgeIconProps) {
   return (
     <Medal
       category={getBadgeCategory(badgeKey)}
@@ -62,3 +63,5 @@ export function BadgeIcon({ badgeKey, size, isLocked }: BadgeIconProps) {
     />
   );
 }
+
+export const BadgeIcon = memo(BadgeMedal);

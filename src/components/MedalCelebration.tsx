@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StatusBar, StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
@@ -12,6 +12,8 @@ import { MedalHalo } from "./MedalHalo";
 import { ModalOverlay } from "./ModalOverlay";
 
 const RIDGE_HEIGHT = 88;
+/** Keeps the second tap of a double tap from reaching the control under Continue. */
+const CLOSE_DELAY_MS = 250;
 
 interface MedalCelebrationProps {
   /** The short line above `title`. */
@@ -33,6 +35,19 @@ export function MedalCelebration({
 }: MedalCelebrationProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const [isClosing, setIsClosing] = useState(false);
+
+  useEffect(() => {
+    if (!isClosing) {
+      return undefined;
+    }
+    const timer = setTimeout(() => {
+      setIsClosing(false);
+      onDismiss();
+    }, CLOSE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isClosing, onDismiss]);
+
   return (
     <ModalOverlay
       accessibilityLabel={overline}
@@ -62,7 +77,7 @@ export function MedalCelebration({
           mode="contained"
           buttonColor={dawnColors.gold}
           textColor={dawnColors.onGold}
-          onPress={onDismiss}
+          onPress={() => setIsClosing(true)}
           style={styles.button}
         >
           {t("common.continue")}
