@@ -13,6 +13,8 @@ const EXPECTED_LOG_PATTERNS = [
   // react-native-web warns about APIs that only a phone supports.
   /^(Animated: `useNativeDriver` is not supported|props.pointerEvents is deprecated)/,
   /^BackHandler is not supported on web/,
+  // The scene app-render-error causes this error.
+  /Cannot destructure property 'subscribe'/,
   // Scenes are captured with reduced motion.
   /Reduced motion setting is enabled/,
 ];

@@ -11,14 +11,13 @@ import {
 } from "../atoms/deviceAtoms";
 import { personalVerseStoreAtom } from "../atoms/personalVerseAtoms";
 import { practiceGoalStoreAtom } from "../atoms/practiceGoalAtoms";
-import { i18nAtom, localeAtom, settingsStoreAtom } from "../atoms/preferenceAtoms";
+import { settingsStoreAtom } from "../atoms/preferenceAtoms";
 import { queryClientAtom } from "../atoms/queryClientAtom";
 import { sessionRepositoryAtom } from "../atoms/recordAtoms";
 import type { AppStore } from "../atoms/serviceAtoms";
 import { calibrationStoreAtom, cueRuleStoreAtom } from "../atoms/watchSettingsAtoms";
 import { createAccountSession } from "../core/api/accountSession";
 import { combineSubscriptions } from "../core/emitter";
-import { createI18n } from "../core/i18n/createI18n";
 import type { DeviceServices } from "../core/platform/DeviceServices";
 import { createSessionRepository } from "../core/records/createSessionRepository";
 import { createPersonalVerseStore } from "../core/records/personalVerseStore";
@@ -29,6 +28,7 @@ import { practiceGoalsDefinition } from "../models/practiceGoal";
 import { settingsDefinition } from "../models/settings";
 import { calibrationsDefinition, cueRulesDefinition } from "../models/watchSettings";
 import { createQueryClient } from "./createQueryClient";
+import { startLocalization } from "./startLocalization";
 
 /** Creates the services that several features share, and injects them into `store`. */
 export function startCoreServices(store: AppStore, deviceServices: DeviceServices) {
@@ -64,8 +64,7 @@ export function startCoreServices(store: AppStore, deviceServices: DeviceService
   store.set(queryClientAtom, queryClient);
   store.set(dateTrackerAtom, dateTracker);
 
-  const i18n = createI18n(store.get(localeAtom).language);
-  store.set(i18nAtom, i18n);
+  const localization = startLocalization(store, deviceServices);
 
   return {
     database,
@@ -79,7 +78,7 @@ export function startCoreServices(store: AppStore, deviceServices: DeviceService
     accountSession,
     queryClient,
     dateTracker,
-    i18n,
+    i18n: localization.i18n,
     stop: combineSubscriptions(
       dateTracker.stop,
       () => queryClient.clear(),
@@ -87,7 +86,7 @@ export function startCoreServices(store: AppStore, deviceServices: DeviceService
         focusManager.setFocused(isForeground),
       ),
       deviceServices.isOnline.subscribe((isOnline) => onlineManager.setOnline(isOnline)),
-      store.sub(localeAtom, () => i18n.changeLanguage(store.get(localeAtom).language)),
+      localization.stop,
     ),
   };
 }

@@ -5,7 +5,6 @@ import { createFormatters } from "../core/i18n/createFormatters";
 import { selectLocale } from "../core/i18n/selectLocale";
 import type { StoredValue } from "../core/storage/storedValue";
 import type { Settings } from "../models/settings";
-import { deviceServicesAtom } from "./deviceAtoms";
 import { createInjectedAtom, createServiceAtoms } from "./serviceAtoms";
 
 export const { serviceAtom: settingsStoreAtom, stateAtom: settingsAtom } =
@@ -13,10 +12,12 @@ export const { serviceAtom: settingsStoreAtom, stateAtom: settingsAtom } =
 
 export const i18nAtom = createInjectedAtom<I18n>("i18n");
 
+export const preferredLocalesAtom = createInjectedAtom<string[]>("preferredLocales");
+
 const languagePreferenceAtom = atom((get) => get(settingsAtom).language);
 
 export const localeAtom = atom((get) =>
-  selectLocale(get(languagePreferenceAtom), get(deviceServicesAtom).getPreferredLocales()),
+  selectLocale(get(languagePreferenceAtom), get(preferredLocalesAtom)),
 );
 
 export const formattersAtom = atom((get) => createFormatters(get(localeAtom).languageTag));

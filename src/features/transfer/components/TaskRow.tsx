@@ -32,7 +32,7 @@ export function TaskRow({ task, runningTask, onRun }: TaskRowProps) {
       description={t(`transfer.tasks.${task}.description`)}
       trailing={
         runningTask === task && (
-          <ActivityIndicator aria-label={t("common.loading")} color={colors.primary} />
+          <ActivityIndicator accessibilityLabel={t("common.loading")} color={colors.primary} />
         )
       }
       onPress={() => {
