@@ -14,6 +14,7 @@
       }
       #root {
         display: flex;
+        user-select: none;
         word-break: keep-all;
       }
       [data-testid="phone"] * {

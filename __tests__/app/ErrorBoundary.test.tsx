@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { pressByTitle } from "../support/openSettings";
 import { renderApp } from "../support/renderApp";
+import { pressRow } from "../support/userSteps";
 
 const RENDER_ERROR = new Error("permission.getState failed");
 
@@ -12,7 +12,7 @@ async function openFailingScreen() {
   jest.spyOn(services.notifications.permission, "getState").mockImplementation(() => {
     throw RENDER_ERROR;
   });
-  await pressByTitle("Settings");
+  await pressRow("Settings");
   return services;
 }
 
@@ -31,7 +31,7 @@ test("reports the render error", async () => {
 test("reopens on Today, not on the screen that threw", async () => {
   await openFailingScreen();
 
-  await pressByTitle("Reopen Hapjang");
+  await pressRow("Reopen Hapjang");
 
   expect(screen.getByRole("header", { name: "Today" })).toBeOnTheScreen();
 });

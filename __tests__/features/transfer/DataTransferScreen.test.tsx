@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
-import { openSettings, pressByTitle } from "../../support/openSettings";
+import { openSettings } from "../../support/openSettings";
 import { buildExportText, VERSION_1_TEXT } from "../../support/transferFiles";
+import { pressRow } from "../../support/userSteps";
 
 async function openScreen(text = VERSION_1_TEXT, size = text.length) {
   const { services } = await openSettings("Export and import");
@@ -15,7 +16,7 @@ test.each([
 ])("“%s” shares %s", async (title, name) => {
   const { fileSharing } = await openScreen();
 
-  await pressByTitle(title);
+  await pressRow(title);
 
   expect(fileSharing.sharedFiles).toMatchObject([{ name }]);
 });
@@ -24,7 +25,7 @@ test("shows a failed export", async () => {
   const { fileSharing } = await openScreen();
   fileSharing.shouldFailSharing = true;
 
-  await pressByTitle("Export a full copy");
+  await pressRow("Export a full copy");
 
   expect(await screen.findByText(/couldn’t be shared/)).toBeOnTheScreen();
 });
@@ -32,9 +33,9 @@ test("shows a failed export", async () => {
 test("starts no export while an import is running", async () => {
   const { fileSharing } = await openScreen();
   fileSharing.fileToPick = { size: 1, text: () => new Promise(() => {}) };
-  await pressByTitle("Import a full copy");
+  await pressRow("Import a full copy");
 
-  await pressByTitle("Export a full copy");
+  await pressRow("Export a full copy");
 
   expect(fileSharing.sharedFiles).toEqual([]);
 });
@@ -42,7 +43,7 @@ test("starts no export while an import is running", async () => {
 test("says what an import added", async () => {
   await openScreen();
 
-  await pressByTitle("Import a full copy");
+  await pressRow("Import a full copy");
 
   expect(await screen.findByText("Import finished")).toBeOnTheScreen();
   expect(screen.getByText("3 added")).toBeOnTheScreen();
@@ -50,11 +51,11 @@ test("says what an import added", async () => {
 
 test("says what a second import kept", async () => {
   await openScreen();
-  await pressByTitle("Import a full copy");
+  await pressRow("Import a full copy");
   await screen.findByText("Import finished");
-  await pressByTitle("Done");
+  await pressRow("Done");
 
-  await pressByTitle("Import a full copy");
+  await pressRow("Import a full copy");
 
   expect(await screen.findByText("Nothing new to add")).toBeOnTheScreen();
   expect(screen.getByText("3 already here, unchanged")).toBeOnTheScreen();
@@ -68,18 +69,18 @@ test.each([
 ])("explains a refused file with %s", async (expectedMessage, text, size) => {
   await openScreen(text, size);
 
-  await pressByTitle("Import a full copy");
+  await pressRow("Import a full copy");
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
 test("offers to choose another file after a refusal", async () => {
   const { fileSharing } = await openScreen("Date,Bows");
-  await pressByTitle("Import a full copy");
+  await pressRow("Import a full copy");
   await screen.findByText("Nothing was imported");
   fileSharing.fileToPick = { size: 1, text: async () => VERSION_1_TEXT };
 
-  await pressByTitle("Choose a file");
+  await pressRow("Choose a file");
 
   expect(await screen.findByText("Import finished")).toBeOnTheScreen();
 });
