@@ -10,6 +10,7 @@ import {
   backupServiceAtom,
 } from "../features/account/atoms";
 import { startAccountServices } from "../features/account/services/startAccountServices";
+import { startRevealFilter } from "../features/badges/services/startRevealFilter";
 import { startDigestServices } from "../features/digest/services/startDigestServices";
 import { groupServicesAtom } from "../features/groups/atoms";
 import { startGroupServices } from "../features/groups/services/startGroupServices";
@@ -37,6 +38,8 @@ export function startApp(deviceServices: DeviceServices): RunningApp {
   const { stop: stopCoreServices, ...coreServices } = startCoreServices(store, deviceServices);
   // Each feature declares in its options type which of these it uses.
   const services = { ...deviceServices, ...coreServices, store };
+
+  const revealFilter = startRevealFilter(services);
 
   const sound = startSound(services);
   store.set(mixStoreAtom, sound.mixStore);
@@ -77,6 +80,7 @@ export function startApp(deviceServices: DeviceServices): RunningApp {
     loaded: services.database.load(),
     stop: combineSubscriptions(
       stopCoreServices,
+      revealFilter.stop,
       sound.stop,
       watchSync.stop,
       account.stop,
