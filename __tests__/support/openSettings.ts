@@ -1,8 +1,6 @@
 import { renderApp } from "./renderApp";
 import { openSettingsPage } from "./userSteps";
 
-export { pressRow as pressByTitle } from "./userSteps";
-
 /** Renders the app, opens Settings and then presses each of `rowTitles`. */
 export async function openSettings(...rowTitles: string[]) {
   const app = await renderApp();

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { SecondaryText } from "../../../components/SecondaryText";
 import { SectionHeading } from "../../../components/SectionHeading";
+import { SplitRow } from "../../../components/SplitRow";
 import type { BadgeForecast } from "../../../models/badges";
 import { spacing } from "../../../theme/spacing";
 import { BadgeTile } from "./BadgeTile";
@@ -19,12 +20,12 @@ export function BadgeSection({ title, badges, onSelect }: BadgeSectionProps) {
   const earnedCount = badges.filter((badge) => badge.earnedAt).length;
   return (
     <View>
-      <View style={styles.header}>
+      <SplitRow style={styles.header}>
         <SectionHeading>{title}</SectionHeading>
         <SecondaryText>
           {t("badges.earnedCount", { earnedCount, totalCount: badges.length })}
         </SecondaryText>
-      </View>
+      </SplitRow>
       <View style={styles.grid}>
         {badges.map((badge) => (
           <BadgeTile key={badge.key} badge={badge} onPress={() => onSelect(badge.key)} />
@@ -35,12 +36,6 @@ export function BadgeSection({ title, badges, onSelect }: BadgeSectionProps) {
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "baseline",
-    justifyContent: "space-between",
-    paddingRight: spacing.xxs,
-  },
+  header: { paddingRight: spacing.xxs },
   grid: { flexDirection: "row", flexWrap: "wrap", marginTop: spacing.xxs },
 });

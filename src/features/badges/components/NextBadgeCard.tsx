@@ -9,6 +9,7 @@ import { BadgeIcon } from "../../../components/BadgeIcon";
 import { OutlinedCard } from "../../../components/OutlinedCard";
 import { ProgressBar } from "../../../components/ProgressBar";
 import { SecondaryText } from "../../../components/SecondaryText";
+import { SplitRow } from "../../../components/SplitRow";
 import { getCompletedFraction } from "../../../core/badges/forecastBadges";
 import type { BadgeForecast } from "../../../models/badges";
 import { spacing } from "../../../theme/spacing";
@@ -31,10 +32,10 @@ function BadgeCard({ badge }: { badge: BadgeForecast }) {
       <BadgeIcon badgeKey={badge.key} size={56} isLocked={!summary} />
       <View style={styles.texts}>
         <Text variant="titleMedium">{name}</Text>
-        <View style={styles.captions}>
+        <SplitRow>
           <SecondaryText>{t("badges.nextBadge")}</SecondaryText>
           {summary && <SecondaryText>{caption}</SecondaryText>}
-        </View>
+        </SplitRow>
         {badge.progress > 0 && (
           <View style={styles.progress}>
             <ProgressBar
@@ -59,11 +60,5 @@ export function NextBadgeCard() {
 const styles = StyleSheet.create({
   content: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   texts: { flex: 1 },
-  captions: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "space-between",
-    columnGap: spacing.xs,
-  },
   progress: { marginTop: spacing.xs },
 });

@@ -1,10 +1,11 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Divider, Text } from "react-native-paper";
 
 import { OutlinedCard } from "../../../components/OutlinedCard";
 import { ProgressBar } from "../../../components/ProgressBar";
 import { SecondaryText } from "../../../components/SecondaryText";
+import { SplitRow } from "../../../components/SplitRow";
 import { StatRow } from "../../../components/StatRow";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { spacing } from "../../../theme/spacing";
@@ -29,7 +30,7 @@ export function GoalStatsCard({ progress }: { progress: GoalProgress }) {
     <OutlinedCard contentStyle={styles.content}>
       {currentDay && (
         <>
-          <View style={styles.row}>
+          <SplitRow>
             <Text variant="titleMedium">
               {t(currentDay.status === "met" ? "goal.todayMet" : "goal.today")}
             </Text>
@@ -41,7 +42,7 @@ export function GoalStatsCard({ progress }: { progress: GoalProgress }) {
                     target: goal.dailyBowCount,
                   })}
             </SecondaryText>
-          </View>
+          </SplitRow>
           <ProgressBar
             progress={currentDay.bowCount / goal.dailyBowCount}
             accessibilityLabel={t("goal.today")}
@@ -63,12 +64,5 @@ export function GoalStatsCard({ progress }: { progress: GoalProgress }) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.xs },
-  row: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "baseline",
-    justifyContent: "space-between",
-    columnGap: spacing.xs,
-  },
   divider: { marginVertical: spacing.xs },
 });

@@ -1,9 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
 
 import { OutlinedCard } from "../../../components/OutlinedCard";
 import { SecondaryText } from "../../../components/SecondaryText";
+import { SplitRow } from "../../../components/SplitRow";
 import { spacing } from "../../../theme/spacing";
 import { useAppTheme } from "../../../theme/themes";
 import { useGoalTexts } from "../hooks/useGoalTexts";
@@ -39,23 +40,15 @@ export function GoalSummaryCard({ progress, onPress }: GoalSummaryCardProps) {
       <Text variant="labelLarge" style={{ color: colors.bowing }}>
         {isGoalOpen(progress) ? t("goal.cardTitle") : dateRangeText}
       </Text>
-      <View style={styles.header}>
+      <SplitRow style={styles.header}>
         <Text variant="titleMedium">{statusText}</Text>
         <SecondaryText>{describeProgress()}</SecondaryText>
-      </View>
+      </SplitRow>
       <GoalBeadRows progress={progress} />
     </OutlinedCard>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "baseline",
-    justifyContent: "space-between",
-    columnGap: spacing.xs,
-    marginTop: 2,
-    marginBottom: spacing.xs,
-  },
+  header: { marginTop: 2, marginBottom: spacing.xs },
 });

@@ -8,6 +8,7 @@ import { AppIcon } from "../../../components/AppIcon";
 import { OutlinedCard } from "../../../components/OutlinedCard";
 import { SecondaryText } from "../../../components/SecondaryText";
 import { Skeleton } from "../../../components/Skeleton";
+import { SplitRow } from "../../../components/SplitRow";
 import { BASELINE_MINUTE, computeHeartRateDrift } from "../../../core/records/heartRateDrift";
 import { spacing } from "../../../theme/spacing";
 import { useAppTheme } from "../../../theme/themes";
@@ -59,7 +60,7 @@ export function HeartRateCard({ session }: { session: BowSession }) {
   const { colors } = useAppTheme();
   return (
     <OutlinedCard contentStyle={styles.card}>
-      <View style={styles.header}>
+      <SplitRow style={styles.header}>
         <Text role="heading" variant="titleMedium">
           {t("history.heartRate.title")}
         </Text>
@@ -67,7 +68,7 @@ export function HeartRateCard({ session }: { session: BowSession }) {
           <AppIcon name="lock-outline" color={colors.onSurfaceVariant} size={14} />
           <SecondaryText>{t("history.heartRate.private")}</SecondaryText>
         </View>
-      </View>
+      </SplitRow>
       <HeartRateContent session={session} />
     </OutlinedCard>
   );
@@ -75,12 +76,6 @@ export function HeartRateCard({ session }: { session: BowSession }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  header: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    columnGap: spacing.xs,
-  },
+  header: { alignItems: "center" },
   privacyNote: { flexDirection: "row", alignItems: "center", gap: spacing.xxs },
 });

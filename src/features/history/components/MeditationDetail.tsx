@@ -10,6 +10,7 @@ import { IconCircle } from "../../../components/IconCircle";
 import { OutlinedCard } from "../../../components/OutlinedCard";
 import { ProgressBar } from "../../../components/ProgressBar";
 import { SecondaryText } from "../../../components/SecondaryText";
+import { SplitRow } from "../../../components/SplitRow";
 import { getDayStat } from "../../../core/records/dayStats";
 import { getLocalDate } from "../../../core/time/offsetDateTimes";
 import { useFormatters } from "../../../hooks/useFormatters";
@@ -26,7 +27,7 @@ function DailyGoalCard({ meditationMin }: { meditationMin: number }) {
   const title = t("history.meditation.dailyGoal", { goal });
   return (
     <OutlinedCard contentStyle={styles.goalCard}>
-      <View style={styles.goalHeader}>
+      <SplitRow>
         <Text role="heading" variant="titleMedium">
           {title}
         </Text>
@@ -35,7 +36,7 @@ function DailyGoalCard({ meditationMin }: { meditationMin: number }) {
             ? t("history.meditation.goalReached")
             : t("history.meditation.goalProgress", { minutes: meditationMin, goal })}
         </SecondaryText>
-      </View>
+      </SplitRow>
       <ProgressBar
         accessibilityLabel={title}
         progress={meditationMin / goal}
@@ -94,10 +95,4 @@ const styles = StyleSheet.create({
   figure: { alignItems: "center", marginTop: spacing.xs },
   duration: { marginTop: spacing.md, marginBottom: -spacing.xs },
   goalCard: { gap: spacing.sm },
-  goalHeader: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-  },
 });

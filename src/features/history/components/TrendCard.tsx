@@ -30,7 +30,12 @@ export function TrendCard({ unit }: { unit: PeriodUnit }) {
   return (
     <OutlinedCard contentStyle={styles.card}>
       <View style={styles.header}>
-        <Text role="heading" aria-live="polite" variant="titleMedium" style={styles.title}>
+        <Text
+          role="heading"
+          accessibilityLiveRegion="polite"
+          variant="titleMedium"
+          style={styles.title}
+        >
           {selectedPeriod.label}
         </Text>
         <AppIconButton
