@@ -1,9 +1,6 @@
 import { startPreview } from "../../scripts/browser/startPreview";
-import {
-  joinAsNewMember,
-  openGroupsTab,
-  pressButton,
-} from "../../scripts/screenshots/steps/groups";
+import { joinAsNewMember, openGroupsTab } from "../../scripts/screenshots/steps/groups";
+import { pressButton } from "../../scripts/screenshots/steps/navigation";
 import { createI18n } from "../../src/core/i18n/createI18n";
 
 const START_TIMEOUT_MS = 240_000;

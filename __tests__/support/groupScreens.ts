@@ -1,9 +1,10 @@
 import { type ErrorCode, STATUS_BY_ERROR_CODE } from "@hapjang/contracts/api/errors";
 import { notifyManager } from "@tanstack/react-query";
-import { act, fireEventAsync, screen, userEvent } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { accountSessionAtom } from "../../src/atoms/accountAtoms";
 import { renderApp } from "./renderApp";
+import { openTab, pressButton } from "./userSteps";
 
 export const ACCOUNT = {
   uid: crypto.randomUUID(),
@@ -48,10 +49,6 @@ export function setUpFakeApi() {
   };
 }
 
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press((await screen.findAllByRole("button", { name })).at(-1));
-}
-
 export function signIn({ store }, accountFields = {}) {
   return act(() =>
     store.get(accountSessionAtom).beginSession("token", { ...ACCOUNT, ...accountFields }),
@@ -60,10 +57,7 @@ export function signIn({ store }, accountFields = {}) {
 
 export async function openGroupsTab(renderOptions?: Parameters<typeof renderApp>[0]) {
   const app = await renderApp(renderOptions);
-  const tab = screen.getByLabelText("Groups");
-  // Paper's tab bar ignores presses until it has been measured.
-  await fireEventAsync(tab, "layout", { nativeEvent: { layout: { width: 390, height: 80 } } });
-  await userEvent.press(tab);
+  await openTab("Groups");
   return app;
 }
 

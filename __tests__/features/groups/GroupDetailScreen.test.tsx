@@ -7,8 +7,9 @@ import {
   buildNote,
 } from "../../../dev/samples/buildGroups";
 import { accountSessionAtom } from "../../../src/atoms/accountAtoms";
-import { ACCOUNT, openJoinedGroup, pressButton, setUpFakeApi } from "../../support/groupScreens";
+import { ACCOUNT, openJoinedGroup, setUpFakeApi } from "../../support/groupScreens";
 import { renderApp } from "../../support/renderApp";
+import { pressButton } from "../../support/userSteps";
 
 const self = buildMember("Still Water", { uid: ACCOUNT.uid, streak: 0, metToday: false });
 const lotus = buildMember("Lotus");

@@ -8,14 +8,9 @@ import {
   buildMember,
 } from "../../../dev/samples/buildGroups";
 import { buildBowSession } from "../../../dev/samples/buildSessions";
-import {
-  ACCOUNT,
-  openGroupsTab,
-  pressButton,
-  setUpFakeApi,
-  signIn,
-} from "../../support/groupScreens";
+import { ACCOUNT, openGroupsTab, setUpFakeApi, signIn } from "../../support/groupScreens";
 import { createTestServices } from "../../support/startTestApp";
+import { pressButton } from "../../support/userSteps";
 
 const OPEN_GROUP = buildGroup();
 const BADGE_GROUP = buildGroupDetail([buildMember("Lotus"), buildMember("Heron")]);

@@ -6,14 +6,9 @@ import {
   buildMember,
   buildNote,
 } from "../../../dev/samples/buildGroups";
-import {
-  ACCOUNT,
-  openJoinedGroup,
-  pressButton,
-  setUpFakeApi,
-  signIn,
-} from "../../support/groupScreens";
+import { ACCOUNT, openJoinedGroup, setUpFakeApi, signIn } from "../../support/groupScreens";
 import { openSettings } from "../../support/openSettings";
+import { pressButton } from "../../support/userSteps";
 
 const self = buildMember("Still Water", { uid: ACCOUNT.uid });
 const lotus = buildMember("Lotus");

@@ -11,7 +11,8 @@ import {
   buildNote,
 } from "../../../dev/samples/buildGroups";
 import type { Scene, SceneContext } from "../Scene";
-import { beginFirstJoin, joinAsNewMember, openGroupsTab, pressButton } from "../steps/groups";
+import { beginFirstJoin, joinAsNewMember, openGroupsTab } from "../steps/groups";
+import { pressButton } from "../steps/navigation";
 import { restartWithValues } from "../steps/storage";
 
 type RouteHandler = (route: Route) => unknown;

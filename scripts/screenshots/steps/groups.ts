@@ -1,18 +1,10 @@
 import { randomUUID } from "node:crypto";
 
-import type { TFunction } from "i18next";
-
-import type { PreviewDevice } from "../../browser/startPreview";
 import { signInAs } from "./account";
+import { openTab, pressButton, type TranslatedDevice } from "./navigation";
 
-type TranslatedDevice = PreviewDevice & { t: TFunction };
-
-export function pressButton({ phone }: PreviewDevice, name: string) {
-  return phone.getByRole("button", { name, exact: true }).last().click();
-}
-
-export function openGroupsTab({ phone, t }: TranslatedDevice) {
-  return phone.getByRole("tab", { name: t("common.tabs.Groups") }).click();
+export function openGroupsTab(device: TranslatedDevice) {
+  return openTab(device, "Groups");
 }
 
 /** Starts signed out, signs in as a new account, and ends on the community rules. */

@@ -5,10 +5,10 @@ import { useAtomValue } from "jotai";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, TextInput, View } from "react-native";
-import { Text } from "react-native-paper";
 
 import { AppIconButton } from "../../../components/AppIconButton";
 import { DiscardChangesGuard } from "../../../components/DiscardChangesGuard";
+import { FieldError } from "../../../components/FieldError";
 import { SecondaryText } from "../../../components/SecondaryText";
 import { fonts } from "../../../theme/fonts";
 import { MIN_TOUCH_SIZE, spacing } from "../../../theme/spacing";
@@ -77,11 +77,7 @@ export function NoteComposer({ groupId, hasPostedToday, isOffline }: NoteCompose
         onChangeText={field.onChange}
         style={[styles.input, { color: colors.onSurface, backgroundColor: colors.surfaceVariant }]}
       />
-      {fieldState.error && (
-        <Text role="alert" aria-live="polite" variant="bodySmall" style={{ color: colors.error }}>
-          {fieldState.error.message}
-        </Text>
-      )}
+      {fieldState.error && <FieldError message={fieldState.error.message} />}
       {!hasPostedToday && (
         <View style={styles.footer}>
           {isOffline && (
