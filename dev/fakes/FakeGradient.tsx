@@ -10,33 +10,29 @@ export function FakeGradient({
   start = { x: 0.5, y: 0 },
   end = { x: 0.5, y: 1 },
   style,
-  children,
 }: GradientProps) {
   const gradientId = useId();
   return (
-    <View style={[styles.container, style]}>
-      <View style={[StyleSheet.absoluteFill, styles.background]}>
-        <Svg width="100%" height="100%">
-          <Defs>
-            <LinearGradient id={gradientId} x1={start.x} y1={start.y} x2={end.x} y2={end.y}>
-              {colors.map((color, index) => (
-                <Stop
-                  key={index}
-                  offset={locations?.[index] ?? index / (colors.length - 1)}
-                  stopColor={color}
-                />
-              ))}
-            </LinearGradient>
-          </Defs>
-          <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-        </Svg>
-      </View>
-      {children}
+    <View style={[styles.background, style]}>
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient id={gradientId} x1={start.x} y1={start.y} x2={end.x} y2={end.y}>
+            {colors.map((color, index) => (
+              <Stop
+                key={index}
+                offset={locations?.[index] ?? index / (colors.length - 1)}
+                stopColor={color}
+              />
+            ))}
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+      </Svg>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { overflow: "hidden" },
+  // A browser paints a positioned view over an SVG that follows it.
   background: { zIndex: -1 },
 });

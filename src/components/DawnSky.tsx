@@ -24,13 +24,14 @@ export function DawnSky({ ridgeHeight = 80, groundHeight = 44 }: DawnSkyProps) {
   const { Gradient } = usePlatformComponents();
   return (
     <View style={StyleSheet.absoluteFill}>
-      <Gradient colors={dawnColors.sky} locations={SKY_STOPS} style={styles.sky}>
+      <View style={styles.sky}>
+        <Gradient colors={dawnColors.sky} locations={SKY_STOPS} style={StyleSheet.absoluteFill} />
         <Svg width="100%" height={ridgeHeight} viewBox="0 0 360 80" preserveAspectRatio="none">
           <Path d={FAR_RIDGE_PATH} fill={dawnColors.farRidge} opacity={0.7} />
           <Path d={MIDDLE_RIDGE_PATH} fill={dawnColors.middleRidge} />
           <Path d={NEAR_RIDGE_PATH} fill={dawnColors.nearRidge} />
         </Svg>
-      </Gradient>
+      </View>
       <View style={[styles.ground, { height: groundHeight }]} />
     </View>
   );

@@ -1,5 +1,5 @@
 import type { LocalDate } from "@hapjang/contracts/primitives";
-import { type ComponentType, createContext, type ReactNode, useContext } from "react";
+import { type ComponentType, createContext, useContext } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 
 export interface GradientProps {
@@ -10,7 +10,6 @@ export interface GradientProps {
   start?: { x: number; y: number };
   end?: { x: number; y: number };
   style?: StyleProp<ViewStyle>;
-  children?: ReactNode;
 }
 
 /** A dialog that is open while it is mounted. */
