@@ -18,7 +18,8 @@ export type StackRoutes = {
   AddSession: { date: LocalDate };
   GroupDetail: { groupId: string };
   BlockedMembers: undefined;
-  Verse: { date: LocalDate };
+  /** Without params it shows today's verse, and follows the date at midnight. */
+  Verse: { date: LocalDate } | undefined;
   VerseCalendar: undefined;
   PersonalVerseEditor: { date: LocalDate };
   PracticeGoal: { goalId?: string } | undefined;
