@@ -70,6 +70,12 @@ describe.each(RECORDINGS)("$key", ({ key, bandsDb, spreadDb: [minSpreadDb, maxSp
   });
 });
 
+test("a cricket does not repeat a phrase within its song", async () => {
+  const audio = await renderLayer("insects", { durationSec: 20 });
+
+  expect(measureBestMatch(getSamples(audio, 2, 5), getSamples(audio, 5))).toBeLessThan(MAX_MATCH);
+});
+
 test.each(["rain", "water", "campfire"])(
   "%s has transients far above the 14 dB crest of noise",
   async (key) => {
@@ -80,7 +86,9 @@ test.each(["rain", "water", "campfire"])(
 );
 
 test.each([
-  ...["rain", "water", "waves", "insects", "campfire"].map((key) => ({ key, durationSec: 60 })),
+  ...["rain", "water", "insects", "campfire"].map((key) => ({ key, durationSec: 60 })),
+  // One minute holds only four rare waves, whose heights differ by up to 6 dB.
+  { key: "waves", durationSec: 300, sampleRate: 16_000 },
   ...ACCENT_LAYER_KEYS.map((key) => ({ key, durationSec: 150, sampleRate: 12_000 })),
 ])("$key is denser at often than at rare", async ({ key, ...options }) => {
   const [rare, often] = await Promise.all(

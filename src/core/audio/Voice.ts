@@ -49,6 +49,7 @@ export class Voice {
   readonly startTime: number;
   isReleased = false;
   private endTime = Infinity;
+  private fadeEndTime = Infinity;
   private readonly fader: Fader;
   private events: ScheduledEvent[] = [];
   private readonly playingChains: { source: SourceNode; nodes: SoundNode[]; endTime: number }[] =
@@ -103,19 +104,25 @@ export class Voice {
   }
 
   fadeTo(gain: number, timeConstantSec: number): void {
-    this.fader.fadeTo(gain, this.getEarliestTime(), timeConstantSec);
+    const startTime = this.getEarliestTime();
+    this.fader.fadeTo(gain, startTime, timeConstantSec);
+    this.fadeEndTime = startTime + FADE_TIME_CONSTANT_COUNT * timeConstantSec;
   }
 
   /** Fades out. Later calls of `update` release the nodes. */
   stop(timeConstantSec: number): void {
     this.fadeTo(0, timeConstantSec);
     this.events = [];
-    this.endTime = this.getEarliestTime() + FADE_TIME_CONSTANT_COUNT * timeConstantSec;
+    this.endTime = this.fadeEndTime;
   }
 
   update(currentTime: number): void {
     this.runDueEvents(currentTime);
     this.releaseEndedChains(currentTime);
+    if (currentTime >= this.fadeEndTime) {
+      this.fader.endFade(this.getEarliestTime());
+      this.fadeEndTime = Infinity;
+    }
     if (currentTime >= this.endTime && this.stoppedChains.length === 0) {
       this.output.disconnect();
       this.isReleased = true;

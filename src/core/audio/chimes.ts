@@ -1,8 +1,9 @@
 import { range } from "es-toolkit/math";
 
 import type { ChimeKey, ChimeOption } from "../../models/soundMix";
-import { type MetalInstrument, type Strike, strikeMetal } from "./instruments/metal";
+import { type MetalInstrument, strikeMetal } from "./instruments/metal";
 import { BELL, SINGING_BOWL, TINGSHA } from "./instruments/metalInstruments";
+import type { Strike } from "./instruments/strikeEnvelope";
 import { TONIC_HZ } from "./instruments/tuning";
 import { CLAPPER, createWoodClip } from "./instruments/wood";
 import { playClip } from "./synthesis/clips";

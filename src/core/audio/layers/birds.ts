@@ -1,9 +1,13 @@
 import { sumBy } from "es-toolkit/math";
 
-import { createFader } from "../fader";
-import { createPanner, createStereoSilence } from "../nodes";
+import { createFader, FADE_TIME_CONSTANT_COUNT } from "../fader";
+import { createGain, createLoop } from "../nodes";
+import { createClipFromGrains } from "../synthesis/clips";
 import type { Voice } from "../Voice";
+import { RENDER_QUANTUM_LENGTH } from "../webAudio";
 import { composeBirdSong, type Syllable } from "./birdSongs";
+
+const MAX_RELEASE_TIME_CONSTANT_SEC = 0.04;
 
 /** The direct sound, then its echoes from alternating sides of the valley. */
 const REFLECTIONS = [
@@ -24,26 +28,39 @@ function getSongDurationSec(song: Syllable[]): number {
 
 function playSong(voice: Voice, song: Syllable[], bird: Bird, startTime: number): void {
   const { context } = voice;
-  const source = context.createOscillator();
+  const oscillator = context.createOscillator();
   const envelope = createFader(context, 0);
   let time = startTime;
   for (const { contourHz, durationSec, gapSec, gain } of song) {
     const [startHz, middleHz, endHz] = contourHz;
-    source.frequency.setValueAtTime(startHz * bird.pitchFactor, time);
-    source.frequency.exponentialRampToValueAtTime(
+    oscillator.frequency.setValueAtTime(startHz * bird.pitchFactor, time);
+    oscillator.frequency.linearRampToValueAtTime(
       middleHz * bird.pitchFactor,
       time + 0.4 * durationSec,
     );
-    source.frequency.exponentialRampToValueAtTime(endHz * bird.pitchFactor, time + durationSec);
-    envelope.fadeTo(gain * bird.gain, time, durationSec / 4);
-    envelope.fadeTo(0, time + 0.8 * durationSec, Math.min(durationSec / 6, 0.04));
+    oscillator.frequency.linearRampToValueAtTime(endHz * bird.pitchFactor, time + durationSec);
+    envelope.fadeTo(gain, time, durationSec / 4);
+    envelope.fadeTo(
+      0,
+      time + 0.8 * durationSec,
+      Math.min(durationSec / 6, MAX_RELEASE_TIME_CONSTANT_SEC),
+    );
     time += durationSec + gapSec;
   }
-  const endTime = time + 0.5;
-  const panner = createPanner(context, bird.pan);
-  // An oscillator is stereo natively and mono elsewhere. With a stereo input, all pan by one law.
-  voice.play({ source: createStereoSilence(context), processors: [panner], startTime, endTime });
-  voice.play({ source, processors: [envelope.node], destination: panner, startTime, endTime });
+  const endTime = time + FADE_TIME_CONSTANT_COUNT * MAX_RELEASE_TIME_CONSTANT_SEC;
+  envelope.endFade(endTime);
+
+  // The oscillator multiplies a panned constant, which costs a third as much as a panner.
+  const samples = new Float32Array(RENDER_QUANTUM_LENGTH).fill(1);
+  const constant = createClipFromGrains(context, [{ samples, gain: bird.gain, pan: bird.pan }]);
+  const product = createGain(context, 0);
+  voice.play({ source: oscillator, processors: [], destination: product.gain, startTime, endTime });
+  voice.play({
+    source: createLoop(context, constant),
+    processors: [product, envelope.node],
+    startTime,
+    endTime,
+  });
 }
 
 function playSongWithEchoes(voice: Voice, song: Syllable[], bird: Bird, time: number): void {
@@ -66,7 +83,7 @@ export function playBirds(voice: Voice, startTime: number): void {
     const song = composeBirdSong(random);
     const bird = {
       pitchFactor: random.drawLogUniform(0.9, 1.12),
-      gain: random.drawUniform(0.07, 0.12) / (1 + index),
+      gain: random.drawUniform(0.12, 0.2) / (1 + index),
       pan: random.drawUniform(-0.8, 0.8),
     };
     voice.schedule(songTime, (time) => playSongWithEchoes(voice, song, bird, time));

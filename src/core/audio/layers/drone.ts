@@ -10,12 +10,7 @@ import type { SoundBuffer, SoundContext } from "../webAudio";
 /** An octave below the tonic, so that harmonics 2 and 3 are the tonic and its fifth. */
 const FUNDAMENTAL_HZ = TONIC_HZ / 2;
 const SWELL_INTERVAL_SEC = 9;
-
-/** The right side's period is one sample longer, which makes the two sides beat slowly. */
-const SIDES = [
-  { pan: -0.7, extraLength: 0 },
-  { pan: 0.7, extraLength: 1 },
-];
+const STEREO_SPREAD = 0.7;
 
 /** The tonic and its fifth. Their upper octaves carry the pitch on a phone speaker. */
 const TONES: { harmonics: number[]; gainRange: Range }[] = [
@@ -40,15 +35,14 @@ function createWavetable(
 
 export function startDrone(voice: Voice, density: number): void {
   const { context } = voice;
-  for (const { pan, extraLength } of SIDES) {
-    const length = Math.floor(context.sampleRate / FUNDAMENTAL_HZ) + extraLength;
-    for (const { harmonics, gainRange } of TONES) {
-      const level = context.createGain();
-      modulateRandomly(voice, level.gain, gainRange, SWELL_INTERVAL_SEC / density ** 2);
-      voice.play({
-        source: createLoop(context, createWavetable(context, harmonics, length, pan)),
-        processors: [level],
-      });
-    }
+  const length = Math.floor(context.sampleRate / FUNDAMENTAL_HZ);
+  for (const { harmonics, gainRange } of TONES) {
+    const level = context.createGain();
+    modulateRandomly(voice, level.gain, gainRange, SWELL_INTERVAL_SEC / density ** 2);
+    const left = createWavetable(context, harmonics, length, -STEREO_SPREAD);
+    // A period that is one sample longer makes the two sides beat slowly.
+    const right = createWavetable(context, harmonics, length + 1, STEREO_SPREAD);
+    voice.play({ source: createLoop(context, left), processors: [level] });
+    voice.play({ source: createLoop(context, right), processors: [], destination: level });
   }
 }

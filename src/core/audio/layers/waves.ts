@@ -1,7 +1,7 @@
 import { createBandPass, createGain, createLowPass, createPanner } from "../nodes";
 import type { Grain } from "../synthesis/clips";
 import { createSoundPool, drawGrainGain, playSegments } from "../synthesis/grainStream";
-import { playNoise, startNoiseBand } from "../synthesis/noise";
+import { playNoise } from "../synthesis/noise";
 import { synthesizeBubble } from "../synthesis/waveforms";
 import type { Voice } from "../Voice";
 
@@ -79,12 +79,7 @@ function createFoamBubble({ context, random }: Voice): Grain[] {
 export function startWaves(voice: Voice, density: number): void {
   const { random } = voice;
   // The surf farther along the shore.
-  startNoiseBand(voice, {
-    centerHz: 400,
-    q: 0.5,
-    gainRange: [0.17, 0.22],
-    modulationIntervalSec: 2.5,
-  });
+  playNoise(voice, { gain: 0.19, processors: [createBandPass(voice.context, 400, 0.5)] });
 
   const drawFoamBubble = createSoundPool(voice, {
     createGrains: createFoamBubble,

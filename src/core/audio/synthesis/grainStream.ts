@@ -13,7 +13,7 @@ import {
 
 /** A new voice starts with short clips, because its pools are still empty. */
 const MIN_CLIP_DURATION_SEC = 0.2;
-const MAX_CLIP_DURATION_SEC = 3;
+const MAX_CLIP_DURATION_SEC = 6;
 
 interface SoundPool {
   createGrains(voice: Voice): Grain[];

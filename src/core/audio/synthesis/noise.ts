@@ -9,10 +9,15 @@ import { synthesizeWhiteNoise } from "./waveforms";
 const CARRIER_LENGTH = 13_681;
 const MODULATOR_LENGTH = 13_799;
 
+interface NoiseChain extends Omit<Chain, "source"> {
+  /** A constant gain, which needs no node. Defaults to 1. */
+  gain?: number;
+}
+
 /** Plays non-repeating stereo white noise, the product of two short loops, through `chain`. */
-export function playNoise(voice: Voice, chain: Omit<Chain, "source">): void {
+export function playNoise(voice: Voice, { gain = 1, ...chain }: NoiseChain): void {
   const { context, random } = voice;
-  const left = synthesizeWhiteNoise(random, CARRIER_LENGTH);
+  const left = synthesizeWhiteNoise(random, CARRIER_LENGTH, gain);
   // Reversed noise is uncorrelated with the original, and needs no second synthesis.
   const carrier = createClip(context, [
     { sound: { left, right: left.slice().reverse() }, gapSec: 0 },

@@ -10,8 +10,9 @@ const DECAY_TIME_CONSTANT_COUNT = 5.5;
 const BUBBLE_RISE_RANGE = [0.02, 0.13] as const;
 const SINE_LOOP_LENGTHS = range(500, 1000);
 
-export function synthesizeWhiteNoise(random: Random, length: number): Float32Array {
+export function synthesizeWhiteNoise(random: Random, length: number, peak = 1): Float32Array {
   const samples = new Float32Array(length);
+  const scale = peak / 2 ** 31;
   // Inline xorshift32: a call into `random` for each sample is five times slower without a JIT.
   let state = random.drawInteger(1, 2 ** 31 - 1);
   for (let index = 0; index < length; index++) {
@@ -20,7 +21,7 @@ export function synthesizeWhiteNoise(random: Random, length: number): Float32Arr
     state ^= state >>> 17;
     state ^= state << 5;
     /* eslint-enable no-bitwise */
-    samples[index] = state / 0x80000000;
+    samples[index] = state * scale;
   }
   return samples;
 }
