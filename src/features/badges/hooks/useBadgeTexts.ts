@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 
 import { todayAtom } from "../../../atoms/deviceAtoms";
 import { BADGE_RULES } from "../../../core/badges/badgeRules";
+import { joinPhrases } from "../../../core/i18n/joinPhrases";
 import { countDaysBetween } from "../../../core/time/localDates";
 import { getLocalDate } from "../../../core/time/offsetDateTimes";
 import { useFormatters } from "../../../hooks/useFormatters";
@@ -62,7 +63,7 @@ export function useBadgeTexts(badge: BadgeForecast): BadgeTexts {
     return {
       caption: t(`badges.remaining.${unit}`, { count: threshold - progress }),
       summary: due
-        ? t(`badges.likely.${due.key}`, { progress: progressText, date: due.date })
+        ? joinPhrases([progressText, t(`badges.likely.${due.key}`, { date: due.date })])
         : progressText,
     };
   }
