@@ -1,5 +1,13 @@
 import { startPreview } from "../../scripts/browser/startPreview";
+import {
+  fillField,
+  openSettingsPage,
+  openTab,
+  pressButton,
+  selectOption,
+} from "../../scripts/screenshots/steps/navigation";
 import { getWatchScreen, pressWatchButtons } from "../../scripts/screenshots/steps/watch";
+import { createI18n } from "../../src/core/i18n/createI18n";
 
 const START_TIMEOUT_MS = 240_000;
 const MIN_LAYER_RMS = 0.005;
@@ -14,9 +22,9 @@ beforeAll(async () => {
 }, START_TIMEOUT_MS);
 
 beforeEach(async () => {
-  device = await preview.openDevice({ sample: "empty" });
+  device = { ...(await preview.openDevice({ sample: "empty" })), t: createI18n("en").t };
   await device.page.evaluate(monitorOutputLevel);
-  await openTab("Sounds");
+  await openTab(device, "Sounds");
 });
 
 afterEach(() => device.page.close());
@@ -42,16 +50,12 @@ function monitorOutputLevel() {
   };
 }
 
-function openTab(name: string) {
-  return device.phone.getByRole("tab", { name }).click();
-}
-
 function waitForOutputAbove(minRms: number) {
   return device.page.waitForFunction((threshold) => window.maxOutputRms > threshold, minRms);
 }
 
 test("the preview plays sound", async () => {
-  await device.phone.getByRole("button", { name: "Play sound" }).click();
+  await pressButton(device, "Play sound");
 
   await waitForOutputAbove(MIN_LAYER_RMS);
   expect(await device.phone.getByRole("button", { name: "Pause sound" }).isVisible()).toBe(true);
@@ -64,14 +68,14 @@ test("a dragged slider keeps its value after a restart", async () => {
     targetPosition: { x: (await slider.boundingBox()).width - 1, y: 10 },
   });
   await device.page.reload();
-  await openTab("Sounds");
+  await openTab(device, "Sounds");
 
   expect(await slider.getAttribute("aria-valuenow")).toBe("100");
 });
 
 test("15 minutes on the watch end with a chime on the phone and a full ring", async () => {
   await device.phone.getByLabel("Start chime").getByRole("radio", { name: "Off" }).click();
-  await openTab("Today");
+  await openTab(device, "Today");
   await pressWatchButtons(device, "Meditate", "Start");
   await waitForOutputAbove(MIN_LAYER_RMS);
   expect(await device.page.evaluate(() => window.maxOutputRms)).toBeLessThan(MIN_CHIME_RMS);
@@ -95,4 +99,18 @@ test("the watch shows No sound for the length of a call", async () => {
   await noSoundLabel.waitFor({ state: "hidden" });
 
   expect(await device.phone.getByRole("button", { name: "Pause sound" }).isVisible()).toBe(true);
+});
+
+test("the watch sounds a bell cue", async () => {
+  await openSettingsPage(device, "Interval cues");
+  await pressButton(device, "Add a cue");
+  await selectOption(device, "Bell");
+  await fillField(device, "Bows between cues", "2");
+  await pressButton(device, "Save");
+  await pressWatchButtons(device, "Bow", "Start", "Join palms", "Full bow");
+  expect(await device.page.evaluate(() => window.maxOutputRms)).toBe(0);
+
+  await pressWatchButtons(device, "Full bow");
+
+  await waitForOutputAbove(MIN_CHIME_RMS);
 });

@@ -15,6 +15,7 @@ import { AppScreen } from "./screens/AppScreen";
 import { WatchFace } from "./screens/WatchFace";
 import { en } from "./strings/en";
 import { ko } from "./strings/ko";
+import { useBellCue } from "./useBellCue";
 import { useWatchHost } from "./useWatchHost";
 import { WatchContext } from "./WatchContext";
 
@@ -29,6 +30,7 @@ interface DevWatchProps {
 /** A simulated watch that runs the reference core, with controls that replace its sensors. */
 export function DevWatch({ link, clock }: DevWatchProps) {
   const host = useWatchHost(link, clock);
+  useBellCue(host);
   const [isFaceVisible, setIsFaceVisible] = useState(false);
   const [isKorean, setIsKorean] = useState(navigator.language.startsWith("ko"));
   const { screen } = host.getView();
