@@ -1,8 +1,9 @@
-import { act, fireEventAsync, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { buildMeditationSession } from "../../../dev/samples/buildSessions";
 import { sendMeditationStart } from "../../support/meditationCommands";
 import { renderApp } from "../../support/renderApp";
+import { pressButton } from "../../support/userSteps";
 
 test.each([
   ["no meditation", [], 0, "0 of 15 min"],
@@ -35,7 +36,7 @@ test("a running meditation leads to the Sounds tab", async () => {
   const { services } = await renderApp();
   await act(() => sendMeditationStart(services));
 
-  await fireEventAsync.press(screen.getByRole("button", { name: /20:00 left/ }));
+  await pressButton(/20:00 left/);
 
   expect(screen.getByRole("timer")).toHaveTextContent("20:00");
 });

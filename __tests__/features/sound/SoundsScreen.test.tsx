@@ -2,14 +2,11 @@ import { act, fireEventAsync, screen, userEvent, within } from "@testing-library
 
 import { sendMeditationStart } from "../../support/meditationCommands";
 import { renderApp } from "../../support/renderApp";
+import { openTab, pressButton } from "../../support/userSteps";
 
 async function openSounds() {
   const app = await renderApp();
-  // Paper's tab bar ignores presses until it has been measured.
-  await fireEventAsync(screen.getByLabelText("Sounds"), "layout", {
-    nativeEvent: { layout: { width: 390, height: 80 } },
-  });
-  await pressButton("Sounds");
+  await openTab("Sounds");
   return app;
 }
 
@@ -21,10 +18,10 @@ async function openSoundsWhileMeditating() {
 
 const advanceSeconds = (durationSec: number) =>
   act(() => jest.advanceTimersByTimeAsync(durationSec * 1000));
-const pressButton = (name: string) => userEvent.press(screen.getByRole("button", { name }));
-const getOption = (group: string, name: string) =>
+const getGroupOption = (group: string, name: string) =>
   within(screen.getByLabelText(group)).getByRole("radio", { name });
-const selectOption = (group: string, name: string) => userEvent.press(getOption(group, name));
+const selectGroupOption = (group: string, name: string) =>
+  userEvent.press(getGroupOption(group, name));
 const getSlider = (layer: string) => screen.getByRole("slider", { name: `${layer} volume` });
 const moveSlider = (layer: string, volume: number) =>
   fireEventAsync(getSlider(layer), "valueChange", volume);
@@ -39,7 +36,7 @@ describe("the mixer", () => {
   test("shows the volumes of the selected preset", async () => {
     await openSounds();
 
-    await selectOption("Mix", "Night shore");
+    await selectGroupOption("Mix", "Night shore");
 
     expect(getSlider("Waves")).toHaveAccessibilityValue({ now: 70 });
     expect(getSlider("Rain")).toHaveAccessibilityValue({ now: 0 });
@@ -50,21 +47,41 @@ describe("the mixer", () => {
     expect(screen.queryByLabelText("Campfire frequency")).toBeNull();
 
     await moveSlider("Campfire", 30);
-    await selectOption("Campfire frequency", "Often");
+    await selectGroupOption("Campfire frequency", "Often");
 
-    expect(getOption("Campfire frequency", "Often")).toBeChecked();
+    expect(getGroupOption("Campfire frequency", "Often")).toBeChecked();
   });
 
   test("leaves My mix unchanged when a preset is adjusted", async () => {
     await openSounds();
-    await selectOption("Mix", "My mix");
+    await selectGroupOption("Mix", "My mix");
     await moveSlider("Rain", 12);
 
-    await selectOption("Mix", "Temple rain");
+    await selectGroupOption("Mix", "Temple rain");
     await moveSlider("Rain", 99);
-    await selectOption("Mix", "My mix");
+    await selectGroupOption("Mix", "My mix");
 
     expect(getSlider("Rain")).toHaveAccessibilityValue({ now: 12 });
+  });
+
+  test("marks an adjusted preset", async () => {
+    await openSounds();
+
+    await moveSlider("Rain", 99);
+
+    expect(getGroupOption("Mix", "Temple rain · adjusted")).toBeChecked();
+  });
+
+  test.each([
+    ["Rain", 70],
+    ["Campfire", 0],
+  ])("does not mark a preset whose %s was moved back to %d", async (layer, presetVolume) => {
+    await openSounds();
+    await moveSlider(layer, 99);
+
+    await moveSlider(layer, presetVolume);
+
+    expect(getGroupOption("Mix", "Temple rain")).toBeChecked();
   });
 
   test("resets an adjusted preset", async () => {
@@ -82,20 +99,20 @@ describe("the mixer", () => {
 
     await pressButton("Save as My mix");
 
-    expect(getOption("Mix", "My mix")).toBeChecked();
+    expect(getGroupOption("Mix", "My mix")).toBeChecked();
     expect(getSlider("Rain")).toHaveAccessibilityValue({ now: 99 });
   });
 
   test("restores the replaced My mix on Undo", async () => {
     await openSounds();
-    await selectOption("Mix", "My mix");
+    await selectGroupOption("Mix", "My mix");
     await moveSlider("Rain", 12);
-    await selectOption("Mix", "Night shore");
+    await selectGroupOption("Mix", "Night shore");
     await moveSlider("Rain", 99);
     await pressButton("Save as My mix");
 
     await pressButton("Undo");
-    await selectOption("Mix", "My mix");
+    await selectGroupOption("Mix", "My mix");
 
     expect(getSlider("Rain")).toHaveAccessibilityValue({ now: 12 });
   });
@@ -120,24 +137,31 @@ describe("chimes", () => {
   ])("%s can be set to %s", async (group, name) => {
     await openSounds();
 
-    await selectOption(group, name);
+    await selectGroupOption(group, name);
 
-    expect(getOption(group, name)).toBeChecked();
+    expect(getGroupOption(group, name)).toBeChecked();
   });
 
-  test("a tap on the selected chime plays it and does not adjust the preset", async () => {
+  test("a tap on the selected chime plays it", async () => {
     const { services } = await openSounds();
 
-    await selectOption("Start chime", "Bell");
+    await selectGroupOption("Start chime", "Bell");
 
     expect(services.audioOutput.isSessionActive).toBe(true);
+  });
+
+  test("a tap on the selected chime does not adjust the preset", async () => {
+    await openSounds();
+
+    await selectGroupOption("Start chime", "Bell");
+
     expect(screen.queryByRole("button", { name: "Reset" })).toBeNull();
   });
 
   test("an end chime that is off has no repeats", async () => {
     await openSounds();
 
-    await selectOption("End chime", "Off");
+    await selectGroupOption("End chime", "Off");
 
     expect(screen.queryByLabelText("End chime repeats")).toBeNull();
   });
@@ -200,7 +224,7 @@ describe("during a meditation", () => {
     services.clock.advanceBy(1_200_000);
     await advanceSeconds(1);
 
-    expect(screen.getByText("Plays when you start a meditation on your watch")).toBeOnTheScreen();
+    expect(screen.getByText("Plays when you meditate on your watch")).toBeOnTheScreen();
   });
 
   test.each([
@@ -212,6 +236,14 @@ describe("during a meditation", () => {
     await act(async () => services.audioOutput.emitEvent(event));
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test("pausing warns that the end chime will not play", async () => {
+    await openSoundsWhileMeditating();
+
+    await pressButton("Pause sound");
+
+    expect(screen.getByText(/the end chime won’t play/)).toBeOnTheScreen();
   });
 
   test("the sound can be played again after the headphones were removed", async () => {

@@ -50,18 +50,28 @@ describe("a call from minute 5 to minute 7 of 8", () => {
     420: ({ services }) => services.audioOutput.endCall(),
   };
 
-  test("pauses the sound, which fades back with no second start chime and ends on time", async () => {
-    const { audio } = await renderMeditation({
-      plannedMin: 8,
-      mix: RAIN_MIX,
-      actions: callActions,
+  describe("with the headphones left in", () => {
+    let audio: AudioBuffer;
+
+    beforeAll(async () => {
+      jest.useFakeTimers();
+      ({ audio } = await renderMeditation({ plannedMin: 8, mix: RAIN_MIX, actions: callActions }));
     });
 
-    const levelBeforeCallDb = measureLevelDb(getSamples(audio, 240, 300));
-    expect(measurePeak(getSamples(audio, 301, 420))).toBe(0);
-    expect(measureLevelDb(getSamples(audio, 420, 420.2))).toBeLessThan(levelBeforeCallDb - 10);
-    expect(measureLevelDb(getSamples(audio, 423, 480))).toBeGreaterThan(levelBeforeCallDb - 3);
-    expect(findStrikeTimesSec(audio)).toEqual([0, 480]);
+    test("pauses the sound", () => {
+      expect(measurePeak(getSamples(audio, 301, 420))).toBe(0);
+    });
+
+    test("is followed by a fade back to the previous level", () => {
+      const levelBeforeCallDb = measureLevelDb(getSamples(audio, 240, 300));
+
+      expect(measureLevelDb(getSamples(audio, 420, 420.2))).toBeLessThan(levelBeforeCallDb - 10);
+      expect(measureLevelDb(getSamples(audio, 423, 480))).toBeGreaterThan(levelBeforeCallDb - 3);
+    });
+
+    test("leaves one start chime, and the end chime on time", () => {
+      expect(findStrikeTimesSec(audio)).toEqual([0, 480]);
+    });
   });
 
   test("leaves the phone silent if the headphones are removed, and the watch vibrates on time", async () => {

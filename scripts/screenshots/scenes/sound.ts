@@ -1,13 +1,19 @@
 import type { AudioOutputEvent } from "../../../src/core/platform/AudioOutput";
 import type { Scene, SceneContext } from "../Scene";
+import { openTab, pressButton, selectOption } from "../steps/navigation";
 
-function openSounds({ phone, t }: SceneContext) {
-  return phone.getByRole("tab", { name: t("common.tabs.Sounds") }).click();
+function openSounds(context: SceneContext) {
+  return openTab(context, "Sounds");
 }
 
 async function pressPlay(context: SceneContext) {
   await openSounds(context);
-  await context.phone.getByRole("button", { name: context.t("sound.player.play") }).click();
+  await pressButton(context, context.t("sound.player.play"));
+}
+
+async function adjustPreset(context: SceneContext) {
+  await openSounds(context);
+  await selectOption(context, context.t("sound.minutes", { minutes: 10 }));
 }
 
 function startMeditation({ page }: SceneContext) {
@@ -51,11 +57,28 @@ export const scenes: Scene[] = [
     height: 940,
     async prepare(context) {
       const { phone, t } = context;
-      await openSounds(context);
-      await phone.getByRole("radio", { name: t("sound.minutes", { minutes: 10 }) }).click();
+      await adjustPreset(context);
       await phone
         .getByRole("button", { name: t("sound.edited.save") })
         .evaluate((button) => button.scrollIntoView());
+    },
+  },
+  {
+    name: "sounds-silent",
+    async prepare(context) {
+      await openSounds(context);
+      for (const slider of await context.phone.getByRole("slider").all()) {
+        await slider.dragTo(slider, { targetPosition: { x: 1, y: 24 } });
+      }
+      await pressButton(context, context.t("sound.player.play"));
+    },
+  },
+  {
+    name: "sounds-saved",
+    async prepare(context) {
+      await adjustPreset(context);
+      await pressButton(context, context.t("sound.edited.save"));
+      await pressButton(context, context.t("sound.player.play"));
     },
   },
   {
@@ -66,6 +89,13 @@ export const scenes: Scene[] = [
     },
   },
   { name: "sounds-meditating", prepare: openSoundsWhileMeditating },
+  {
+    name: "sounds-paused",
+    async prepare(context) {
+      await openSoundsWhileMeditating(context);
+      await pressButton(context, context.t("sound.player.pause"));
+    },
+  },
   createInterruptionScene("sounds-call", "interruptionBegan"),
   createInterruptionScene("sounds-headphones-removed", "headphonesRemoved"),
   { name: "today-meditating", height: 800, prepare: startMeditation },

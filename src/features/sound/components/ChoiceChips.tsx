@@ -1,4 +1,4 @@
-import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 
 import { cornerRadius, MIN_TOUCH_SIZE, spacing } from "../../../theme/spacing";
@@ -11,18 +11,20 @@ interface ChoiceChipsProps<Value> {
   getLabel(option: Value): string;
   /** Called for the selected option too. */
   onSelect(option: Value): void;
-  style?: StyleProp<ViewStyle>;
+  /** A grid fills its width with up to three chips a line. A row needs a horizontal `ScrollView`. */
+  layout?: "grid" | "row";
 }
 
 export function ChoiceChips<Value extends string | number | null>(props: ChoiceChipsProps<Value>) {
-  const { accessibilityLabel, options, value, getLabel, onSelect, style } = props;
+  const { accessibilityLabel, options, value, getLabel, onSelect, layout = "grid" } = props;
   return (
-    <View role="radiogroup" aria-label={accessibilityLabel} style={[styles.group, style]}>
+    <View role="radiogroup" aria-label={accessibilityLabel} style={[styles.group, styles[layout]]}>
       {options.map((option) => (
         <ChoiceChip
           key={String(option)}
           label={getLabel(option)}
           isSelected={option === value}
+          isInGrid={layout === "grid"}
           onPress={() => onSelect(option)}
         />
       ))}
@@ -33,10 +35,11 @@ export function ChoiceChips<Value extends string | number | null>(props: ChoiceC
 interface ChoiceChipProps {
   label: string;
   isSelected: boolean;
+  isInGrid: boolean;
   onPress(): void;
 }
 
-function ChoiceChip({ label, isSelected, onPress }: ChoiceChipProps) {
+function ChoiceChip({ label, isSelected, isInGrid, onPress }: ChoiceChipProps) {
   const { colors } = useAppTheme();
   const { color, ...chipColors } = isSelected
     ? {
@@ -55,9 +58,13 @@ function ChoiceChip({ label, isSelected, onPress }: ChoiceChipProps) {
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      style={({ pressed }) => [styles.touchTarget, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        styles.touchTarget,
+        isInGrid && styles.gridCell,
+        pressed && styles.pressed,
+      ]}
     >
-      <View style={[styles.chip, chipColors]}>
+      <View style={[styles.chip, isInGrid && styles.gridChip, chipColors]}>
         <Text variant="labelLarge" style={{ color }}>
           {label}
         </Text>
@@ -67,9 +74,12 @@ function ChoiceChip({ label, isSelected, onPress }: ChoiceChipProps) {
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.xs },
+  group: { flexDirection: "row", columnGap: spacing.xs },
+  row: { paddingHorizontal: spacing.md },
+  grid: { flexWrap: "wrap" },
+  gridCell: { flexGrow: 1, minWidth: "24%" },
+  gridChip: { paddingHorizontal: spacing.xs },
   touchTarget: {
-    flexGrow: 1,
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: "center",

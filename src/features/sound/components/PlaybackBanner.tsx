@@ -4,13 +4,15 @@ import { useTranslation } from "react-i18next";
 import { NoticeBanner } from "../../../components/NoticeBanner";
 import { playerStateAtom, soundPlayerAtom } from "../atoms";
 
-/** Says why the sound has stopped, unless the user stopped it. */
+/** Says why there is no sound. A preview that the user stopped needs no notice. */
 export function PlaybackBanner() {
   const { t } = useTranslation();
   const soundPlayer = useAtomValue(soundPlayerAtom);
-  const { status } = useAtomValue(playerStateAtom);
+  const { status, meditation } = useAtomValue(playerStateAtom);
 
   switch (status) {
+    case "stopped":
+      return meditation && <NoticeBanner icon="volume-off" message={t("sound.notices.paused")} />;
     case "interrupted":
       return <NoticeBanner icon="phone-paused" message={t("sound.notices.interrupted")} />;
     case "headphonesRemoved":

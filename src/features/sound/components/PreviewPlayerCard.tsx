@@ -3,8 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
 
-import { localeAtom } from "../../../atoms/preferenceAtoms";
-import { fontFamilies } from "../../../theme/fonts";
+import { SerifText } from "../../../components/SerifText";
 import { playerStateAtom, selectedMixAtom, selectedMixKeyAtom } from "../atoms";
 import { playerColors } from "../palette";
 import { isSoundOn } from "../services/playerState";
@@ -13,7 +12,6 @@ import { PlayerCardLayout } from "./PlayerCardLayout";
 
 export function PreviewPlayerCard() {
   const { t } = useTranslation();
-  const { language } = useAtomValue(localeAtom);
   const { status } = useAtomValue(playerStateAtom);
   const mixKey = useAtomValue(selectedMixKeyAtom);
   const isSilent = useAtomValue(selectedMixAtom).layers.every(({ volume }) => volume === 0);
@@ -21,9 +19,9 @@ export function PreviewPlayerCard() {
 
   return (
     <PlayerCardLayout control={<PlayButton />}>
-      <Text variant="headlineMedium" style={[styles.name, language === "ko" && styles.korean]}>
+      <SerifText size={28} style={styles.name}>
         {t(`sound.mixes.${mixKey}`)}
-      </Text>
+      </SerifText>
       <Text variant="bodySmall" style={styles.caption}>
         {isSilent ? t("sound.player.silent") : statusText}
       </Text>
@@ -33,6 +31,5 @@ export function PreviewPlayerCard() {
 
 const styles = StyleSheet.create({
   name: { color: playerColors.text },
-  korean: { fontFamily: fontFamilies.koreanSerif },
   caption: { color: playerColors.secondaryText },
 });

@@ -1,4 +1,5 @@
 import { idSchema } from "@hapjang/contracts/primitives";
+import { sortBy } from "es-toolkit/array";
 import { isEqual } from "es-toolkit/predicate";
 import { z } from "zod";
 
@@ -16,7 +17,7 @@ import {
 } from "../../../models/soundMix";
 
 export const MIX_KEYS = [...PRESET_KEYS, "custom"] as const;
-type MixKey = (typeof MIX_KEYS)[number];
+export type MixKey = (typeof MIX_KEYS)[number];
 
 export type MixChanges = Partial<Omit<SoundMix, "id">>;
 export type LayerChanges = Partial<Omit<LayerSetting, "key">>;
@@ -45,8 +46,18 @@ export function getSelectedKey({ selectedId }: MixLibrary): MixKey {
   return PRESET_KEYS.find((key) => PRESET_MIXES[key].id === selectedId) ?? "custom";
 }
 
-export function isEditedPresetSelected({ selectedId, editedMixes }: MixLibrary): boolean {
-  return selectedId !== CUSTOM_MIX_ID && editedMixes.some(({ id }) => id === selectedId);
+/** Drops what cannot be heard: silent layers and the order of layers. */
+function normalizeMix(mix: SoundMix): SoundMix {
+  const audibleLayers = mix.layers.filter(({ volume }) => volume > 0);
+  return { ...mix, layers: sortBy(audibleLayers, ["key"]) };
+}
+
+export function isEditedPresetSelected(library: MixLibrary): boolean {
+  const key = getSelectedKey(library);
+  return (
+    key !== "custom" &&
+    !isEqual(normalizeMix(getSelectedMix(library)), normalizeMix(PRESET_MIXES[key]))
+  );
 }
 
 function storeAndSelectMix({ editedMixes }: MixLibrary, mix: SoundMix): MixLibrary {
