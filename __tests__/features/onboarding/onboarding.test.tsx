@@ -1,13 +1,14 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { openSettings, pressByTitle } from "../../support/openSettings";
+import { openSettings } from "../../support/openSettings";
 import { renderApp } from "../../support/renderApp";
 import { createTestServices } from "../../support/startTestApp";
+import { pressButton } from "../../support/userSteps";
 
 async function startFirstRun(...buttonTitles: string[]) {
   await renderApp({ isFirstUse: true });
   for (const title of buttonTitles) {
-    await pressByTitle(title);
+    await pressButton(title);
   }
 }
 
@@ -15,7 +16,7 @@ async function openPairingStep() {
   const services = createTestServices();
   services.watchBridge.setStatus({ isPaired: false });
   await renderApp({ services });
-  await pressByTitle("How");
+  await pressButton("How");
   return services.watchBridge;
 }
 

@@ -2,8 +2,9 @@ import { act, screen } from "@testing-library/react-native";
 
 import { buildCalibrationProfile } from "../../../dev/samples/buildWatchSettings";
 import { calibrationStoreAtom } from "../../../src/atoms/watchSettingsAtoms";
-import { openSettings, pressByTitle } from "../../support/openSettings";
+import { openSettings } from "../../support/openSettings";
 import { pressButtons, startTestWatch } from "../../support/testWatch";
+import { pressButton } from "../../support/userSteps";
 
 const LEFT_PROFILE = buildCalibrationProfile({ wrist: "left" });
 const RIGHT_PROFILE = buildCalibrationProfile({ wrist: "right" });
@@ -40,9 +41,9 @@ test("lists a profile as soon as the watch has calibrated", async () => {
 
 test("removes a deleted profile from the watch too", async () => {
   const watch = await openProfiles([LEFT_PROFILE, RIGHT_PROFILE]);
-  await pressByTitle("Delete left wrist");
+  await pressButton("Delete left wrist calibration");
 
-  await pressByTitle("Delete$");
+  await pressButton("Delete");
 
   expect(screen.queryByText("Left wrist")).toBeNull();
   expect(watch.getState().profiles).toEqual([RIGHT_PROFILE]);
@@ -50,9 +51,9 @@ test("removes a deleted profile from the watch too", async () => {
 
 test("keeps the profile when the deletion is cancelled", async () => {
   await openProfiles([LEFT_PROFILE]);
-  await pressByTitle("Delete left wrist");
+  await pressButton("Delete left wrist calibration");
 
-  await pressByTitle("Cancel");
+  await pressButton("Cancel");
 
   expect(screen.getByText("Left wrist")).toBeOnTheScreen();
 });

@@ -1,7 +1,8 @@
 import { act, fireEventAsync, screen } from "@testing-library/react-native";
 
 import { settingsAtom } from "../../../src/atoms/preferenceAtoms";
-import { openSettings, pressByTitle } from "../../support/openSettings";
+import { openSettings } from "../../support/openSettings";
+import { fillField, pressButton, pressRow } from "../../support/userSteps";
 
 function setSwitch(name: string, value: boolean) {
   return fireEventAsync(screen.getByRole("switch", { name }), "valueChange", value);
@@ -10,7 +11,7 @@ function setSwitch(name: string, value: boolean) {
 async function openWithDeniedPermission() {
   const { notifications } = (await openSettings("Notifications")).services;
   notifications.promptResponse = "denied";
-  await pressByTitle("Allow");
+  await pressButton("Allow");
   return notifications;
 }
 
@@ -26,9 +27,9 @@ test("schedules the reminder at the chosen time", async () => {
   const { services } = await openSettings("Notifications");
   await setSwitch("Daily reminder", true);
 
-  await pressByTitle("Reminder time");
-  await fireEventAsync.changeText(screen.getByLabelText("Reminder time"), "21:15");
-  await pressByTitle("OK");
+  await pressRow("Reminder time");
+  await fillField("Reminder time", "21:15");
+  await pressButton("OK");
 
   const [firstReminder] = services.notifications.scheduled.getState();
   expect(firstReminder.deliveryMs).toBe(Date.parse("2027-03-10T21:15:00+09:00"));
@@ -37,9 +38,9 @@ test("schedules the reminder at the chosen time", async () => {
 test("keeps the time when the picker is cancelled", async () => {
   await openSettings("Notifications");
   await setSwitch("Daily reminder", true);
-  await pressByTitle("Reminder time");
+  await pressRow("Reminder time");
 
-  await pressByTitle("Cancel");
+  await pressButton("Cancel");
 
   expect(screen.getByRole("button", { name: /6:00\sAM/ })).toBeOnTheScreen();
 });
@@ -47,7 +48,7 @@ test("keeps the time when the picker is cancelled", async () => {
 test("leads to the system settings after the permission is denied", async () => {
   const notifications = await openWithDeniedPermission();
 
-  await pressByTitle("Open phone settings");
+  await pressButton("Open phone settings");
 
   expect(notifications.systemSettingsOpenCount).toBe(1);
 });
@@ -63,7 +64,7 @@ test("removes the notice when the permission is granted later", async () => {
 test("names a denied permission on the Settings row", async () => {
   await openWithDeniedPermission();
 
-  await pressByTitle("Back");
+  await pressButton("Back");
 
   expect(screen.getByRole("button", { name: /Turned off in phone settings/ })).toBeOnTheScreen();
 });

@@ -1,8 +1,9 @@
-import { act, fireEventAsync, screen, userEvent } from "@testing-library/react-native";
+import { act, fireEventAsync, screen } from "@testing-library/react-native";
 
 import { darkColors } from "../../../src/theme/colors";
-import { openSettings, pressByTitle } from "../../support/openSettings";
+import { openSettings } from "../../support/openSettings";
 import { signInOffline } from "../../support/signInOffline";
+import { pressButton, selectOption } from "../../support/userSteps";
 
 test.each([
   "Account",
@@ -41,7 +42,7 @@ test("offers blocked members only after sign-in", async () => {
 test("applies the dark theme at once", async () => {
   await openSettings();
 
-  await userEvent.press(screen.getByRole("radio", { name: "Dark" }));
+  await selectOption("Dark");
 
   expect(screen.getByText("Theme")).toHaveStyle({ color: darkColors.onSurface });
 });
@@ -49,7 +50,7 @@ test("applies the dark theme at once", async () => {
 test("applies Korean at once", async () => {
   await openSettings();
 
-  await userEvent.press(screen.getByRole("radio", { name: "한국어" }));
+  await selectOption("한국어");
 
   expect(screen.getByRole("header", { name: "설정" })).toBeOnTheScreen();
 });
@@ -62,7 +63,7 @@ test("hides the streak on Today", async () => {
     "valueChange",
     false,
   );
-  await pressByTitle("Back");
+  await pressButton("Back");
 
   expect(screen.getByRole("header", { name: "Today" })).toBeOnTheScreen();
   expect(screen.queryByText("No streak yet")).toBeNull();
@@ -72,7 +73,7 @@ test("keeps the previous choice and says so when saving fails", async () => {
   const { services } = await openSettings();
   services.storage.shouldFailWrites = true;
 
-  await userEvent.press(screen.getByRole("radio", { name: "Dark" }));
+  await selectOption("Dark");
 
   expect(screen.getByRole("radio", { name: "Dark" })).not.toBeChecked();
   expect(screen.getByText(/couldn’t be saved/)).toBeOnTheScreen();

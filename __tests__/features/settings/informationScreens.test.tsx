@@ -5,7 +5,8 @@ import { screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
 import { version } from "../../../package.json";
-import { openSettings, pressByTitle } from "../../support/openSettings";
+import { openSettings } from "../../support/openSettings";
+import { pressButton, pressRow } from "../../support/userSteps";
 
 test("About shows the app's version", async () => {
   await openSettings("About");
@@ -23,7 +24,7 @@ test("About says so when a source's page cannot be opened", async () => {
   jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error("no browser"));
   await openSettings("About");
 
-  await pressByTitle("CBETA");
+  await pressRow("CBETA");
 
   expect(screen.getByText("That page couldn’t be opened.")).toBeOnTheScreen();
 });
@@ -38,7 +39,7 @@ test("a licence links to its package", async () => {
   jest.mocked(Linking.openURL).mockResolvedValueOnce(undefined);
   await openSettings("Licences", "Pretendard");
 
-  await pressByTitle("Open its web page");
+  await pressButton("Open its web page");
 
   expect(Linking.openURL).toHaveBeenLastCalledWith("https://www.npmjs.com/package/pretendard");
 });

@@ -1,10 +1,11 @@
 import type { WatchStatus } from "../../../src/core/platform/WatchBridge";
 import type { Scene, SceneContext } from "../Scene";
+import { pressButton } from "../steps/navigation";
 
-async function openGuideStep({ phone, t }: SceneContext, stepIndex: number) {
-  await phone.getByRole("button", { name: t("onboarding.welcome.begin") }).click();
+async function openGuideStep(context: SceneContext, stepIndex: number) {
+  await pressButton(context, context.t("onboarding.welcome.begin"));
   for (let index = 0; index < stepIndex; index += 1) {
-    await phone.getByRole("button", { name: t("onboarding.guide.next"), exact: true }).click();
+    await pressButton(context, context.t("onboarding.guide.next"));
   }
 }
 

@@ -3,6 +3,7 @@ import type { CueRule } from "@hapjang/contracts/cueRules";
 import { buildCalibrationProfile, buildCueRule } from "../../../dev/samples/buildWatchSettings";
 import type { Scene, SceneContext } from "../Scene";
 import { openAccountScreen, signInAs } from "../steps/account";
+import { fillField, openSettingsPage, pressButton, pressRow } from "../steps/navigation";
 
 type PageName =
   "cues" | "calibration" | "notifications" | "privacy" | "rules" | "about" | "licences";
@@ -16,17 +17,8 @@ const MOST_CUE_RULES = [1, 3, 7, 10, 21, 54, 108, 500, 1080, 3000].map((bowInter
   buildCueRule({ bowInterval, kind: bowInterval < 21 ? "vibrate" : "bell" }),
 );
 
-async function openSettings({ phone, t }: SceneContext) {
-  await phone.getByRole("button", { name: t("common.settings"), exact: true }).click();
-}
-
-async function pressRow({ phone }: SceneContext, title: string) {
-  await phone.getByRole("button").getByText(title, { exact: true }).click();
-}
-
-async function openPage(context: SceneContext, pageName: PageName) {
-  await openSettings(context);
-  await pressRow(context, context.t(`settings.${pageName}.title`));
+function openPage(context: SceneContext, pageName: PageName) {
+  return openSettingsPage(context, context.t(`settings.${pageName}.title`));
 }
 
 async function relaunchWithValue({ page }: SceneContext, key: string, value: unknown) {
@@ -48,7 +40,7 @@ async function openProfiles(context: SceneContext) {
 }
 
 export const scenes: Scene[] = [
-  { name: "settings-signed-out", height: 1460, prepare: openSettings },
+  { name: "settings-signed-out", height: 1460, prepare: openSettingsPage },
   {
     name: "settings-signed-in",
     height: 1520,
@@ -57,7 +49,7 @@ export const scenes: Scene[] = [
       await openAccountScreen(context);
       await signInAs(context, crypto.randomUUID());
       await phone.getByText(t("account.signOut.action"), { exact: true }).waitFor();
-      await phone.getByRole("button", { name: t("common.back"), exact: true }).click();
+      await pressButton(context, t("common.back"));
     },
   },
   { name: "settings-cues-empty", prepare: (context) => openPage(context, "cues") },
@@ -71,7 +63,7 @@ export const scenes: Scene[] = [
     name: "settings-cues-new",
     async prepare(context) {
       await openPage(context, "cues");
-      await pressRow(context, context.t("settings.cues.add"));
+      await pressButton(context, context.t("settings.cues.add"));
     },
   },
   {
@@ -79,8 +71,19 @@ export const scenes: Scene[] = [
     async prepare(context) {
       await openCueRules(context);
       await pressRow(context, context.t("settings.cues.interval", { count: 10 }));
-      await context.phone.getByRole("textbox").fill("3001");
-      await pressRow(context, context.t("common.save"));
+      await fillField(context, context.t("settings.cues.intervalLabel"), "3001");
+      await pressButton(context, context.t("common.save"));
+    },
+  },
+  {
+    name: "settings-cues-save-failed",
+    async prepare(context) {
+      await openPage(context, "cues");
+      await pressButton(context, context.t("settings.cues.add"));
+      await context.page.evaluate(() => {
+        window.hapjang.services.storage.shouldFailWrites = true;
+      });
+      await pressButton(context, context.t("common.save"));
     },
   },
   { name: "settings-calibration-empty", prepare: (context) => openPage(context, "calibration") },
@@ -89,9 +92,7 @@ export const scenes: Scene[] = [
     name: "settings-calibration-delete",
     async prepare(context) {
       await openProfiles(context);
-      await context.phone
-        .getByRole("button", { name: context.t("settings.calibration.delete.left") })
-        .click();
+      await pressButton(context, context.t("settings.calibration.delete.left"));
     },
   },
   {
@@ -115,7 +116,7 @@ export const scenes: Scene[] = [
       );
     },
   },
-  { name: "settings-privacy", height: 2260, prepare: (context) => openPage(context, "privacy") },
+  { name: "settings-privacy", height: 2500, prepare: (context) => openPage(context, "privacy") },
   { name: "settings-rules", prepare: (context) => openPage(context, "rules") },
   { name: "settings-about", height: 1240, prepare: (context) => openPage(context, "about") },
   { name: "settings-licences", prepare: (context) => openPage(context, "licences") },

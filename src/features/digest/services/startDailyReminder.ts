@@ -11,7 +11,7 @@ import type { Clock } from "../../../core/platform/Clock";
 import type { LocalNotification } from "../../../core/platform/Notifications";
 import { getDayStat } from "../../../core/records/dayStats";
 import type { SessionRepository } from "../../../core/records/SessionRepository";
-import { hasBows, hasMeditation } from "../../../core/records/streaks";
+import { hasPractice } from "../../../core/records/streaks";
 import { addDays, countDaysBetween } from "../../../core/time/localDates";
 import { getCurrentDate, resolveLocalTime } from "../../../core/time/offsetDateTimes";
 import {
@@ -49,8 +49,7 @@ export function startDailyReminder(options: DailyReminderOptions): Unsubscribe {
     options;
 
   function lacksPractice(date: LocalDate): boolean {
-    const dayStat = getDayStat(store.get(dayStatsAtom), date);
-    return !hasBows(dayStat) && !hasMeditation(dayStat);
+    return !hasPractice(getDayStat(store.get(dayStatsAtom), date));
   }
 
   function buildNotification(date: LocalDate): LocalNotification {

@@ -1,15 +1,17 @@
 import { type CueRule, cueRuleSchema } from "@hapjang/contracts/cueRules";
 import { MAX_BOW_COUNT } from "@hapjang/contracts/limits";
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useAtomValue } from "jotai";
-import { useController, useForm } from "react-hook-form";
+import { useAtomValue, useSetAtom } from "jotai";
+import { Controller, useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet } from "react-native";
 import { z } from "zod";
 
+import { snackbarAtom } from "../../../atoms/snackbarAtom";
 import { cueRulesAtom } from "../../../atoms/watchSettingsAtoms";
 import { AppButton } from "../../../components/AppButton";
 import { AppDialog } from "../../../components/AppDialog";
+import { NoticeBanner } from "../../../components/NoticeBanner";
 import { SegmentedControl } from "../../../components/SegmentedControl";
 import { TextField } from "../../../components/TextField";
 import { parseWholeNumber } from "../../../core/parseWholeNumber";
@@ -39,12 +41,12 @@ export function CueRuleDialog({ rule, isNew, onClose }: CueRuleDialogProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { saveRule, deleteRule } = useCueRuleActions();
+  const setSnackbar = useSetAtom(snackbarAtom);
   const otherRules = useAtomValue(cueRulesAtom).filter(({ id }) => id !== rule.id);
   const { control, formState, handleSubmit, setError } = useForm({
     resolver: zodResolver(createFormSchema(otherRules)),
     defaultValues: { bowInterval: String(rule.bowInterval), kind: rule.kind },
   });
-  const { field: intervalField } = useController({ control, name: "bowInterval" });
   const { field: kindField } = useController({
     control,
     name: "kind",
@@ -57,7 +59,9 @@ export function CueRuleDialog({ rule, isNew, onClose }: CueRuleDialogProps) {
     if (await write) {
       onClose();
     } else {
-      setError("root", { message: t("common.saveFailed") });
+      // The snackbar would be dimmed behind the dialog, so the dialog shows the failure.
+      setSnackbar(null);
+      setError("root", { type: "saveFailed" });
     }
   }
 
@@ -92,21 +96,28 @@ export function CueRuleDialog({ rule, isNew, onClose }: CueRuleDialogProps) {
         getLabel={(kind) => t(`settings.cues.kinds.${kind}`)}
         onChange={kindField.onChange}
       />
-      <TextField
-        label={t("settings.cues.intervalLabel")}
-        hint={t("settings.cues.intervalHint", { max: MAX_BOW_COUNT })}
-        errorMessage={
-          errors.bowInterval
-            ? t(`settings.cues.${intervalErrorKey}`, { max: MAX_BOW_COUNT })
-            : errors.root?.message
-        }
-        value={intervalField.value}
-        onChangeText={intervalField.onChange}
-        onSubmitEditing={submitForm}
-        inputMode="numeric"
-        returnKeyType="done"
-        selectTextOnFocus
+      <Controller
+        control={control}
+        name="bowInterval"
+        render={({ field }) => (
+          <TextField
+            label={t("settings.cues.intervalLabel")}
+            hint={t("settings.cues.intervalHint", { max: MAX_BOW_COUNT })}
+            errorMessage={
+              errors.bowInterval && t(`settings.cues.${intervalErrorKey}`, { max: MAX_BOW_COUNT })
+            }
+            value={field.value}
+            onChangeText={field.onChange}
+            onSubmitEditing={submitForm}
+            inputMode="numeric"
+            returnKeyType="done"
+            selectTextOnFocus
+          />
+        )}
       />
+      {errors.root && (
+        <NoticeBanner icon="alert-circle-outline" tone="error" message={t("common.saveFailed")} />
+      )}
     </AppDialog>
   );
 }

@@ -1,31 +1,12 @@
-import { useNavigation } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Divider } from "react-native-paper";
 
-import { ListCard } from "../../../components/ListCard";
-import { ListRow } from "../../../components/ListRow";
 import { Screen } from "../../../components/Screen";
 import { SectionHeading } from "../../../components/SectionHeading";
-import type { LicenceEntry } from "../../../models/licences";
 import { spacing } from "../../../theme/spacing";
+import { LicenceRow } from "../components/LicenceRow";
 import catalog from "../generated/licences.json";
-
-function LicenceRow({ entry }: { entry: LicenceEntry }) {
-  const navigation = useNavigation();
-  return (
-    <ListRow
-      title={entry.name}
-      description={entry.licenceId}
-      onPress={() => navigation.navigate("LicenceDetail", { packageName: entry.name })}
-    />
-  );
-}
-
-function RowSeparator() {
-  return <Divider bold style={styles.separator} />;
-}
 
 export function LicencesScreen() {
   const { t } = useTranslation();
@@ -34,16 +15,15 @@ export function LicencesScreen() {
       <FlashList
         data={catalog.packages}
         keyExtractor={(entry) => entry.name}
-        renderItem={({ item }) => <LicenceRow entry={item} />}
-        ItemSeparatorComponent={RowSeparator}
+        renderItem={({ item }) => <LicenceRow entry={item} section={catalog.packages} />}
         ListHeaderComponent={
           <View style={styles.header}>
             <SectionHeading>{t("settings.licences.fonts")}</SectionHeading>
-            <ListCard>
+            <View>
               {catalog.fonts.map((entry) => (
-                <LicenceRow key={entry.name} entry={entry} />
+                <LicenceRow key={entry.name} entry={entry} section={catalog.fonts} />
               ))}
-            </ListCard>
+            </View>
             <SectionHeading>{t("settings.licences.packages")}</SectionHeading>
           </View>
         }
@@ -55,6 +35,5 @@ export function LicencesScreen() {
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.md, paddingBottom: spacing.lg },
-  header: { gap: spacing.sm },
-  separator: { marginHorizontal: spacing.md },
+  header: { gap: spacing.sm, paddingBottom: spacing.sm },
 });
