@@ -185,6 +185,26 @@ describe("turning backup off", () => {
     expect(phone.store.get(backupCoverageAtom).localRecordCount).toBe(1);
   });
 
+  test("shows backup as off although the response is lost", async () => {
+    interceptRequests(server, async ({ route }, forward) => {
+      const response = await forward();
+      return route === "DELETE /backup" ? Promise.reject(new TypeError("Response lost")) : response;
+    });
+
+    await expect(phone.backup.turnBackupOff()).rejects.toMatchObject({ code: "unreachable" });
+
+    expect(phone.store.get(backupCoverageAtom).localRecordCount).toBe(1);
+    await waitUntil(() => !phone.accountSession.getState().account.backupOn);
+  });
+
+  test("counts the records as backed up again when the request fails", async () => {
+    failRequests(server, "DELETE /backup");
+
+    await expect(phone.backup.turnBackupOff()).rejects.toMatchObject({ code: "unreachable" });
+
+    await waitUntil(() => phone.store.get(backupCoverageAtom).localRecordCount === 0);
+  });
+
   test("stops the uploads of a second phone", async () => {
     const secondPhone = await startSecondPhone();
     await phone.backup.turnBackupOff();

@@ -91,6 +91,16 @@ describe("on a new phone", () => {
     expect(await readBackupRows(server, subject)).toMatchObject([{ count: 107 }]);
   });
 
+  test("uploads no older imported copy over a backed-up edit while the restore fails", async () => {
+    const session = buildBowSession({ count: 108 });
+    const { subject } = await backUpSessions([{ ...session, count: 107 }]);
+    failRequests(server, "GET /backup/sessions");
+
+    await signInOnNewPhone(subject, { sessions: [session] });
+
+    expect(await readBackupRows(server, subject)).toMatchObject([{ count: 107 }]);
+  });
+
   test("reports progress after each page", async () => {
     const { subject } = await backUpSessions(Array.from({ length: 1100 }, () => buildBowSession()));
     const newPhone = await startTestPhone(server);

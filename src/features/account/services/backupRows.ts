@@ -1,8 +1,8 @@
 import type { BackupRow } from "@hapjang/contracts/api/backup";
 import type { PracticeSession } from "@hapjang/contracts/sessions";
-import { millisecondsInMinute, millisecondsInSecond, secondsInMinute } from "date-fns/constants";
+import { secondsInMinute } from "date-fns/constants";
 
-import { formatOffsetDateTime, getLocalDate } from "../../../core/time/offsetDateTimes";
+import { addSeconds, getLocalDate } from "../../../core/time/offsetDateTimes";
 import { DEFAULT_MIX_ID } from "../../../models/soundMix";
 
 /** Names each field, so that nothing added to a session later can leave the phone unnoticed. */
@@ -35,14 +35,11 @@ export function convertToSession({
     };
   }
 
-  const startMs = Date.parse(startedAt);
-  const wallTimeMs = Date.parse(`${date}T${time.slice(0, "HH:mm:ss".length)}Z`);
-  const utcOffsetMin = (wallTimeMs - startMs) / millisecondsInMinute;
   return {
     kind: "bow",
     id,
     startedAt,
-    endedAt: formatOffsetDateTime(startMs + duration * millisecondsInSecond, utcOffsetMin),
+    endedAt: addSeconds(startedAt, duration),
     durationSec: duration,
     target,
     count,

@@ -84,16 +84,24 @@ export function startBackup(options: BackupOptions): BackupService {
     return link.update((current) => current && { ...current, ...changes });
   }
 
+  async function markAllPending() {
+    await sessionRepository.markAllPending("backup");
+    // The repository does not publish changes of sync flags.
+    publishState({});
+  }
+
   /** Another backup holds none of this phone's sessions, so all of them are pending again. */
   async function replaceLink(nextLink: BackupLink | null) {
     // Waits for a batch that is still on its way to the previous backup.
     await uploader.run();
-    await sessionRepository.markAllPending("backup");
+    await markAllPending();
     await link.update(() => nextLink);
   }
 
   async function sendEntries(entries: SessionEntry[]): Promise<SessionEntry[]> {
     try {
+      // An upload before the restore could replace a backed-up edit with an older imported copy.
+      await restoreIfPending();
       const sentEntries = await uploadEntries(apiClient, entries, reportError);
       if (sentEntries.length > 0) {
         await updateLink({ lastBackupAt: getCurrentDateTime(clock) });
@@ -123,6 +131,19 @@ export function startBackup(options: BackupOptions): BackupService {
     }
   }
 
+  async function restoreIfPending() {
+    if (link.getState()?.isRestorePending) {
+      await downloadAndMerge();
+    }
+  }
+
+  async function deleteServerCopy() {
+    await downloadAndMerge();
+    // Before the request, because the server may delete its copy and the response still be lost.
+    await markAllPending();
+    await accountSession.deleteBackup();
+  }
+
   async function followAccount() {
     await Promise.all([accountSession.load(), link.load()]);
     const { account } = accountSession.getState();
@@ -140,8 +161,8 @@ export function startBackup(options: BackupOptions): BackupService {
         lastBackupAt: null,
       });
     }
-    if (account.backupOn && link.getState()?.isRestorePending && isOnline.getState()) {
-      await transferMutex.runExclusive(downloadAndMerge);
+    if (account.backupOn && isOnline.getState()) {
+      await transferMutex.runExclusive(restoreIfPending);
     }
   }
 
@@ -158,9 +179,9 @@ export function startBackup(options: BackupOptions): BackupService {
     syncBackup,
     restoreBackup: () => transferMutex.runExclusive(downloadAndMerge),
     turnBackupOff: () =>
-      transferMutex.runExclusive(async () => {
-        await downloadAndMerge();
-        await accountSession.deleteBackup();
+      transferMutex.runExclusive(deleteServerCopy).finally(() => {
+        // After a failure, the upload either refills the backup or learns that it is off.
+        void uploader.run();
       }),
     unlinkBackup: () => syncMutex.runExclusive(() => replaceLink(null)),
     stop: combineSubscriptions(
