@@ -11,7 +11,7 @@ export interface Clock {
 
 /** Emitted after the change is committed, on the instance that handled the request. */
 export interface AccountEventMap {
-  signedOut: [{ uid: string; sessionId: string }];
+  signedOut: [{ sessionId: string }];
   accountDeleted: [{ uid: string; groupIds: string[] }];
 }
 

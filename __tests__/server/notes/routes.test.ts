@@ -98,6 +98,14 @@ describe("posting", () => {
     expect((await member.postNote()).status).toBe(200);
   });
 
+  test("refuses 60,000 combining marks before it normalises them", async () => {
+    const member = await createMember(server);
+
+    const { body } = await member.postNote("\u0301".repeat(30_000) + "\u0316".repeat(30_000));
+
+    expect(body.error.message).toBe("body.text: must not exceed 2000 code units");
+  });
+
   test("is refused in a silent group", async () => {
     const member = await createMember(server, { series: "silent" });
 

@@ -1,5 +1,4 @@
 import { addHours } from "date-fns/addHours";
-import { differenceInHours } from "date-fns/differenceInHours";
 
 import type { ServerContext } from "../context";
 import type { Database } from "../database/pool";
@@ -7,16 +6,13 @@ import { generateSecret, hashSecret } from "./secrets";
 
 /** A session expires after 180 days without a request. */
 const SESSION_LIFETIME_HOURS = 180 * 24;
-const RENEWAL_INTERVAL_HOURS = 24;
+/** A session with this much time left is extended, which is at most once a day. */
+const RENEWAL_THRESHOLD_HOURS = SESSION_LIFETIME_HOURS - 24;
 
-/** A signed-in phone, with the account fields that most routes need. */
+/** A signed-in phone. */
 export interface AuthSession {
   id: string;
   uid: string;
-  nickname: string | null;
-  timeZone: string;
-  isSuspended: boolean;
-  expiresAt: Date;
 }
 
 /** Returns the new session's token. Only its hash is stored. */
@@ -42,29 +38,25 @@ export async function authenticateToken(
     return null;
   }
   const now = clock.now();
-  const { rows } = await pool.query<AuthSession>({
+  const { rows } = await pool.query<AuthSession & { isRenewalDue: boolean }>({
     // Named, so that each connection plans this most frequent query once.
     name: "authenticate-token",
-    text: `SELECT id, uid, nickname, time_zone AS "timeZone",
-                  suspended_at IS NOT NULL AS "isSuspended", expires_at AS "expiresAt"
-           FROM auth_sessions JOIN accounts USING (uid)
+    text: `SELECT id, uid, expires_at - $2 <= interval '${RENEWAL_THRESHOLD_HOURS} hours' AS "isRenewalDue"
+           FROM auth_sessions
            WHERE token_hash = $1 AND expires_at > $2`,
     values: [hashSecret(token), now],
   });
-  const [session] = rows;
-  if (!session) {
+  const [row] = rows;
+  if (!row) {
     return null;
   }
-
-  const expiresAt = addHours(now, SESSION_LIFETIME_HOURS);
-  if (differenceInHours(expiresAt, session.expiresAt) < RENEWAL_INTERVAL_HOURS) {
-    return session;
+  if (row.isRenewalDue) {
+    await pool.query("UPDATE auth_sessions SET expires_at = $2 WHERE id = $1", [
+      row.id,
+      addHours(now, SESSION_LIFETIME_HOURS),
+    ]);
   }
-  await pool.query("UPDATE auth_sessions SET expires_at = $2 WHERE id = $1", [
-    session.id,
-    expiresAt,
-  ]);
-  return { ...session, expiresAt };
+  return { id: row.id, uid: row.uid };
 }
 
 export async function deleteAuthSession(database: Database, sessionId: string): Promise<void> {

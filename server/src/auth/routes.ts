@@ -61,7 +61,7 @@ export function createAuthRoutes(context: ServerContext): Route[] {
 
     defineRoute(signOutEndpoint, async ({ session }) => {
       await deleteAuthSession(pool, session.id);
-      accountEvents.emit("signedOut", { uid: session.uid, sessionId: session.id });
+      accountEvents.emit("signedOut", { sessionId: session.id });
     }),
   ];
 }

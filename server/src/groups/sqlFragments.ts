@@ -34,12 +34,13 @@ export const MEMBERS_TODAY = `
            CASE groups.standard WHEN 'meditation-goal' THEN meditation_min ELSE bow_count END, 0
          ) AS amount
   FROM memberships
-  -- LIMIT keeps both joins index lookups. The planner would otherwise scan a small table in full.
+  -- OFFSET 0 keeps both joins index lookups. The planner would otherwise scan a small table in full.
   CROSS JOIN LATERAL (
-    SELECT nickname, ${ACCOUNT_TODAY} AS today FROM accounts WHERE uid = memberships.uid LIMIT 1
+    SELECT nickname, ${ACCOUNT_TODAY} AS today FROM accounts WHERE uid = memberships.uid OFFSET 0
   ) AS account
   LEFT JOIN LATERAL (
-    SELECT * FROM daily_progress WHERE uid = memberships.uid AND date = account.today LIMIT 1
+    SELECT bow_count, meditation_min, target_met FROM daily_progress
+    WHERE uid = memberships.uid AND date = account.today OFFSET 0
   ) AS daily_progress ON true
   WHERE memberships.group_id = groups.id`;
 

@@ -4,6 +4,7 @@ import { type Request, Router } from "express";
 import { authenticateToken, type AuthSession } from "../auth/authSessions";
 import type { ServerContext } from "../context";
 import { HttpError } from "./HttpError";
+import { JsonText } from "./JsonText";
 import { parseInput } from "./parseInput";
 
 interface SessionByAuth {
@@ -22,7 +23,7 @@ export interface Route {
 /** Binds `handler` to `endpoint`. It receives validated input and returns the response body. */
 export function defineRoute<E extends Endpoint>(
   endpoint: E,
-  handler: (input: RouteInput<E>) => Promise<EndpointResponse<E>>,
+  handler: (input: RouteInput<E>) => Promise<EndpointResponse<E> | JsonText>,
 ): Route {
   return {
     endpoint,
@@ -63,7 +64,9 @@ export function createApiRouter(context: ServerContext, routes: Route[]): Router
     router[method](endpoint.path, async (request, response) => {
       const session = await authenticateRequest(context, endpoint, request);
       const responseBody = await handleRequest(request, session);
-      if (endpoint.response) {
+      if (responseBody instanceof JsonText) {
+        response.type("json").end(responseBody.text);
+      } else if (endpoint.response) {
         response.json(responseBody);
       } else {
         response.status(204).end();

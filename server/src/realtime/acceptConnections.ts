@@ -6,7 +6,7 @@ import { lockAccount } from "../account/queries";
 import { authenticateToken } from "../auth/authSessions";
 import { runTransaction } from "../database/transaction";
 import type { GroupContext } from "../groups/groupContext";
-import { listMemberships } from "../groups/membershipQueries";
+import { listGroupIds } from "../groups/membershipQueries";
 import { getAccountRoom, getGroupRoom, getSessionRoom } from "./rooms";
 import type { ClientSocket } from "./socketServer";
 
@@ -41,8 +41,8 @@ async function joinGroupRooms(context: GroupContext, socket: ClientSocket): Prom
   // The lock makes a concurrent leave wait until the socket is in the room that it must leave.
   await runTransaction(context.pool, async (client) => {
     await lockAccount(client, session.uid);
-    const memberships = await listMemberships(client, session.uid);
-    await socket.join(memberships.map(({ groupId }) => getGroupRoom(groupId)));
+    const groupIds = await listGroupIds(client, session.uid);
+    await socket.join(groupIds.map(getGroupRoom));
   });
   socket.emit("subscribed");
 }
