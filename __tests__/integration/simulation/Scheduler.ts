@@ -1,6 +1,7 @@
-import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
+import { millisecondsInHour } from "date-fns/constants";
 
 import { hasErrorCode } from "../../../src/core/api/ApiError";
+import { syncInForeground } from "./actions/syncInForeground";
 import { type FaultName, FAULTS } from "./faults";
 import { formatDateTime } from "./model";
 import type { World } from "./world/createWorld";
@@ -24,7 +25,7 @@ export class Scheduler {
 
   /** Resolves with whether `step` succeeded. It may fail only while a fault is active. */
   async runStep(name: string, step: (world: World) => unknown): Promise<boolean> {
-    const { clock, phone } = this.world;
+    const { clock } = this.world;
     this.logLines.push(`${formatDateTime(clock.getNowMs(), clock.timeZone)} ${name}`);
     try {
       await step(this.world);
@@ -35,8 +36,6 @@ export class Scheduler {
         throw error;
       }
       return false;
-    } finally {
-      await phone.network.waitUntilIdle();
     }
   }
 
@@ -45,6 +44,7 @@ export class Scheduler {
     // A reinstall loses whatever is not backed up, so the user lets the backup finish first.
     if (name === "reinstall") {
       await this.endAllFaults();
+      await syncInForeground(this.world);
     }
     const durationMs = random.pickItem(FAULT_DURATIONS_HOURS) * millisecondsInHour;
     this.endMsByFault.set(name, clock.getNowMs() + durationMs);
@@ -68,13 +68,13 @@ export class Scheduler {
       (name) => this.endMsByFault.has(name) && this.endMsByFault.get(name) <= deadlineMs,
     );
     for (const name of dueNames) {
+      await this.world.phone.network.waitUntilIdle();
       if (await this.runStep(`end ${name}`, FAULTS[name].end)) {
         this.endMsByFault.delete(name);
       }
     }
     if (dueNames.length > 0 && !this.hasActiveFault()) {
-      // The watch resends its outbox within this minute.
-      await this.world.phone.openApp(() => this.world.passTime(millisecondsInMinute));
+      await syncInForeground(this.world);
     }
   }
 }

@@ -38,10 +38,6 @@ export const FAULTS = {
     start: ({ watch }) => watch.stop(),
     end: ({ watch }) => watch.start(),
   },
-  killedPhoneApp: {
-    start: ({ phone }) => phone.killApp(),
-    end: ({ phone }) => phone.openApp(),
-  },
   phoneAppKilledWhileWriting: {
     start: ({ phone, random }) => (phone.remainingWriteCount = random.drawInteger(0, 6)),
     end: ({ phone }) => (phone.remainingWriteCount = Infinity),
@@ -49,6 +45,10 @@ export const FAULTS = {
   fullStorage: {
     start: ({ phone }) => (phone.services.storage.shouldFailWrites = true),
     end: ({ phone }) => (phone.services.storage.shouldFailWrites = false),
+  },
+  killedPhoneApp: {
+    start: ({ phone }) => phone.killApp(),
+    end: ({ phone }) => phone.openApp(),
   },
   failingHealthStore: {
     start: ({ phone }) => (phone.services.healthStore.shouldFailWrites = true),

@@ -5,13 +5,20 @@ import { signIn } from "./actions/accountActions";
 import { changeTimeZone } from "./actions/changeTimeZone";
 import { bowAsSecondMember, joinGroup } from "./actions/groupActions";
 import { addMissedSession, deleteSession, editCount } from "./actions/historyActions";
+import { syncInForeground } from "./actions/syncInForeground";
 import { bowOvernight, bowWithButton, bowWithMotion, runMeditation } from "./actions/watchActions";
-import { compareWithModel } from "./comparisons/compareWithModel";
+import {
+  compareDuringFault,
+  compareWithModel,
+  type Comparisons,
+} from "./comparisons/compareWithModel";
 import { type FaultName, FAULTS } from "./faults";
 import { Scheduler } from "./Scheduler";
 import { createWorld, type World } from "./world/createWorld";
 
 const PRINTED_LOG_LINE_COUNT = 40;
+/** That the next step starts at once, while the requests of this one are in progress. */
+const OVERLAP_PROBABILITY = 0.3;
 
 /** One round, about a week, runs these in random order: each fault once, and each action. */
 const ROUND_STEPS: (FaultName | ((world: World) => unknown))[] = [
@@ -27,26 +34,29 @@ const ROUND_STEPS: (FaultName | ((world: World) => unknown))[] = [
   ...Array(6).fill(bowAsSecondMember),
 ];
 
-/** Yields the comparisons after each step that leaves no fault active, and after the last day. */
+/** Yields the comparisons between steps, and after the last day. */
 async function* simulateDays(world: World, scheduler: Scheduler, dayCount: number) {
   const { clock, random } = world;
   const endMs = clock.getNowMs() + dayCount * millisecondsInDay;
   world.watch.start();
   await signIn(world);
   await joinGroup(world);
+  await syncInForeground(world);
+  yield compareWithModel(world);
 
   while (clock.getNowMs() < endMs) {
     for (const step of random.shuffleItems(ROUND_STEPS)) {
-      await world.passTime(random.drawInteger(millisecondsInMinute, 5 * millisecondsInHour));
-      await scheduler.endDueFaults();
       if (typeof step === "string") {
         await scheduler.startFault(step);
       } else {
         await scheduler.runStep(step.name, step);
       }
-      if (!scheduler.hasActiveFault()) {
-        yield compareWithModel(world);
+      if (random.drawBoolean(OVERLAP_PROBABILITY)) {
+        continue;
       }
+      yield scheduler.hasActiveFault() ? compareDuringFault(world) : compareWithModel(world);
+      await world.passTime(random.drawInteger(millisecondsInMinute, 7 * millisecondsInHour));
+      await scheduler.endDueFaults();
     }
   }
   await scheduler.endAllFaults();
@@ -54,16 +64,17 @@ async function* simulateDays(world: World, scheduler: Scheduler, dayCount: numbe
 }
 
 /**
- * Simulates whole rounds until `dayCount` days have passed. Returns the first comparisons with a
- * mismatch, after printing the steps that led to it, or else the final ones.
+ * Simulates whole rounds until `dayCount` days have passed. Returns the latest result of each
+ * comparison. At the first mismatch it stops, and prints the steps that led to it.
  */
 export async function runSimulation(seed: number, dayCount: number) {
   const world = await createWorld(seed);
   const scheduler = new Scheduler(world);
-  let comparisons: Awaited<ReturnType<typeof compareWithModel>>;
+  const comparisons: Comparisons = {};
   let hasPassed = false;
   try {
-    for await (comparisons of simulateDays(world, scheduler, dayCount)) {
+    for await (const latestComparisons of simulateDays(world, scheduler, dayCount)) {
+      Object.assign(comparisons, latestComparisons);
       if (Object.values(comparisons).some(({ actual, expected }) => !isEqual(actual, expected))) {
         return comparisons;
       }

@@ -5,6 +5,7 @@
  */
 import { z } from "zod";
 
+import type { Comparisons } from "./comparisons/compareWithModel";
 import { runSimulation } from "./runSimulation";
 
 const BASE_TIMEOUT_MS = 120_000;
@@ -16,7 +17,7 @@ const dayCount = positiveIntegerSchema.parse(SIMULATION_DAYS);
 const seeds = z.array(positiveIntegerSchema).parse(SIMULATION_SEEDS.split(","));
 
 describe.each(seeds)(`over ${dayCount} days with seed %d`, (seed) => {
-  let comparisons: Awaited<ReturnType<typeof runSimulation>>;
+  let comparisons: Comparisons;
 
   beforeAll(
     async () => {
@@ -30,6 +31,7 @@ describe.each(seeds)(`over ${dayCount} days with seed %d`, (seed) => {
     ["the phone shows each day's totals", "phoneDayTotals"],
     ["the phone shows the streak", "phoneStreak"],
     ["the phone counts every record as backed up", "localRecordCount"],
+    ["the phone never counts a record as backed up that is not", "falselyBackedUpCount"],
     ["the watch shows today's count", "watchCount"],
     ["the watch has nothing left to deliver", "watchOutbox"],
     ["the backup has one row for each session", "backupRows"],

@@ -5,8 +5,9 @@ import { USER_SUBJECT } from "../world/SimulatedPhone";
 
 export function signIn({ phone }: World) {
   return phone.openApp(async (store) => {
+    await phone.network.waitUntilIdle();
     if (store.get(accountAtom)) {
-      // Rejects if the token is revoked, so that the caller tries again.
+      // Rejects unless the server accepts the token, which may have been revoked.
       await store.get(accountSessionAtom).refreshAccount();
     } else {
       await store.get(accountActionsAtom).signIn("google", async () => false);

@@ -1,3 +1,5 @@
+import { millisecondsInHour } from "date-fns/constants";
+
 import type { World } from "../world/createWorld";
 
 /** Two change to daylight saving in March, one has a 45-minute offset, and two are 25 hours apart. */
@@ -11,7 +13,8 @@ const TIME_ZONES = [
 ];
 
 /** The user opens the app on arrival, which is when the server learns the time zone. */
-export function changeTimeZone({ clock, phone, random }: World) {
+export async function changeTimeZone({ clock, passTime, phone, random }: World) {
+  await passTime(millisecondsInHour);
   clock.timeZone = random.pickItem(TIME_ZONES.filter((timeZone) => timeZone !== clock.timeZone));
-  return phone.openApp();
+  await phone.openApp();
 }

@@ -13,27 +13,32 @@ function pickSessionId({ random }: World, sessions: { id: string }[]): string | 
   return random.pickItem(random.drawBoolean(0.7) ? sessions.slice(-2) : sessions)?.id;
 }
 
+function removeModelSession({ model }: World, id: string) {
+  const [removedSession] = remove(model.sessions, (session) => session.id === id);
+  model.formerSessions.push(removedSession);
+  return removedSession;
+}
+
 export function editCount(world: World) {
   return world.phone.openApp(async (store) => {
     const id = pickSessionId(world, store.get(recordsAtom).bowSessions);
     const count = world.random.drawBoolean(0.1) ? 0 : world.random.drawInteger(1, 300);
     if (id) {
       await store.get(sessionRepositoryAtom).updateBowCount(id, count);
-      const modelSession = world.model.sessions.find((session) => session.id === id);
-      world.model.formerSessions.push({ ...modelSession });
-      modelSession.count = count;
+      const formerSession = removeModelSession(world, id);
+      world.model.sessions.push({ ...formerSession, count });
     }
   });
 }
 
 export function deleteSession(world: World) {
-  const { model, phone, random } = world;
+  const { phone, random } = world;
   return phone.openApp(async (store) => {
     const { bowSessions, meditationSessions } = store.get(recordsAtom);
     const id = pickSessionId(world, random.pickItem([bowSessions, meditationSessions]));
     if (id) {
       await store.get(sessionRepositoryAtom).deleteSession(id);
-      model.formerSessions.push(...remove(model.sessions, (session) => session.id === id));
+      removeModelSession(world, id);
     }
   });
 }

@@ -4,6 +4,7 @@ import {
   compareBackupRows,
   compareHealthEntries,
   comparePhoneSessions,
+  countFalselyBackedUp,
 } from "./sessionComparisons";
 import {
   compareGroupDetail,
@@ -14,14 +15,20 @@ import {
   compareWatchCount,
 } from "./totalComparisons";
 
-/** Returns the `actual` and `expected` value of each agreement. */
-export async function compareWithModel(world: World) {
-  // A new installation can ask for the health permission only while it is open.
-  if (world.phone.services.healthStore.writableTypes.length === 0) {
-    await world.phone.openApp();
-  }
+export type Comparisons = Record<string, { actual: unknown; expected: unknown }>;
+
+/** Compares what must hold even while the copies differ. */
+export async function compareDuringFault(world: World): Promise<Comparisons> {
+  await world.phone.network.waitUntilIdle();
+  return { falselyBackedUpCount: { actual: await countFalselyBackedUp(world), expected: 0 } };
+}
+
+/** Compares everything. Call it only while no fault is active. */
+export async function compareWithModel(world: World): Promise<Comparisons> {
+  await world.phone.network.waitUntilIdle();
   // Read before the app opens, because these must follow with no screen open.
   const backgroundComparisons = {
+    ...(await compareDuringFault(world)),
     watchOutbox: { actual: world.watch.getState().outbox, expected: [] },
     backupRows: await compareBackupRows(world),
     healthEntries: compareHealthEntries(world),

@@ -1,3 +1,5 @@
+import { setImmediate } from "node:timers/promises";
+
 import { createFakeServices, type FakeServices } from "../../../../dev/fakes/createFakeServices";
 import type { FakeClock } from "../../../../dev/fakes/FakeClock";
 import { FakeSignIn } from "../../../../dev/fakes/FakeSignIn";
@@ -33,20 +35,30 @@ export class SimulatedPhone {
     });
   }
 
-  /** Brings the app to the front, launching it if needed, runs `interact`, and leaves the app. */
+  /** Returns `undefined` while the app is not running. */
+  getStore(): AppStore | undefined {
+    return this.app?.store;
+  }
+
+  /**
+   * Brings the app to the front, launching it if needed, runs `interact`, and leaves the app. Like
+   * a user, it does not wait for the app's own requests.
+   */
   async openApp<Result>(interact?: (store: AppStore) => Result): Promise<Awaited<Result>> {
+    if (!this.app) {
+      // The killed app's work in progress must end first, or it could write again.
+      await this.network.waitUntilIdle();
+    }
     this.services.isForeground.setState(true);
     this.app ??= startApp(this.services);
     const { store, loaded } = this.app;
     try {
       await loaded;
       await requireDatabase(store);
-      await this.network.waitUntilIdle();
       return await interact?.(store);
     } finally {
-      await this.network.waitUntilIdle();
+      await setImmediate();
       this.services.isForeground.setState(false);
-      await this.network.waitUntilIdle();
     }
   }
 
