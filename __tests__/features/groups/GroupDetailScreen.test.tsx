@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import {
   buildGroupDetail,
@@ -9,7 +9,8 @@ import {
 import { accountSessionAtom } from "../../../src/atoms/accountAtoms";
 import { ACCOUNT, openJoinedGroup, setUpFakeApi } from "../../support/groupScreens";
 import { renderApp } from "../../support/renderApp";
-import { pressButton } from "../../support/userSteps";
+import { reopenAppAt } from "../../support/reopenAppAt";
+import { fillField, pressButton } from "../../support/userSteps";
 
 const self = buildMember("Still Water", { uid: ACCOUNT.uid, streak: 0, metToday: false });
 const lotus = buildMember("Lotus");
@@ -33,7 +34,7 @@ function getNoteBox() {
 }
 
 async function postNote(text: string) {
-  await userEvent.paste(getNoteBox(), text);
+  await fillField("Your note", text);
   await pressButton("Post note");
 }
 
@@ -57,6 +58,30 @@ test("names each member's streak and status for screen readers", async () => {
   expect(
     screen.getByLabelText("Still Water (you), No streak yet, Not finished yet"),
   ).toBeOnTheScreen();
+});
+
+test("dates the totals that were cached before midnight", async () => {
+  const app = await openJoinedGroup();
+  await act(async () => app.services.isOnline.setState(false));
+
+  await reopenAppAt(app, "2027-03-11T05:00:00+09:00");
+
+  expect(screen.getByText("Together on Mar 10")).toBeOnTheScreen();
+});
+
+test("lists the user before the other members", async () => {
+  await openJoinedGroup();
+
+  const [firstRow] = screen.getAllByRole("group", { name: /streak/ });
+  expect(firstRow).toHaveAccessibleName(/^Still Water/);
+});
+
+test("takes a member's initial from the first letter, not from a leading emoji", async () => {
+  setGroup({ members: [buildMember("🇰🇷 연꽃"), self] });
+
+  await openJoinedGroup();
+
+  expect(screen.getByText("연", { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
 test("refetches when the socket reconnects", async () => {
@@ -112,7 +137,7 @@ describe("the note box", () => {
   test("counts an emoji as one character", async () => {
     await openJoinedGroup();
 
-    await userEvent.paste(getNoteBox(), "🙏🏽".repeat(100));
+    await fillField("Your note", "🙏🏽".repeat(100));
 
     expect(screen.getByText("100/100")).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Post note" })).toBeEnabled();
@@ -132,7 +157,7 @@ describe("the note box", () => {
 
   test("cannot post while offline", async () => {
     const { services } = await openJoinedGroup();
-    await userEvent.paste(getNoteBox(), "Slow today.");
+    await fillField("Your note", "Slow today.");
 
     await act(async () => services.isOnline.setState(false));
 
@@ -141,11 +166,23 @@ describe("the note box", () => {
 
   test("asks before a draft is discarded", async () => {
     await openJoinedGroup();
-    await userEvent.paste(getNoteBox(), "Slow");
+    await fillField("Your note", "Slow");
 
     await pressButton("Back");
 
     expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
+  });
+
+  test("stops asking about a draft once the server has the note", async () => {
+    const app = await openJoinedGroup();
+    await fillField("Your note", "Slow");
+    await pressButton("Back");
+    setGroup({ hasPostedNote: true });
+
+    await emitSocketEvent(app, { name: "note:new", group: GROUP });
+
+    await screen.findByPlaceholderText("You can write again after midnight");
+    expect(screen.queryByText("Discard your changes?")).toBeNull();
   });
 });
 
@@ -165,6 +202,18 @@ describe("alerts", () => {
     expect(api.getRequestBodies(`PATCH ${MEMBERSHIP_PATH}`)).toEqual([{ isMuted }]);
   });
 
+  test("are muted with one request after a double tap", async () => {
+    await openJoinedGroup();
+    api.setResponse(`PATCH ${MEMBERSHIP_PATH}`);
+    const muteButton = screen.getByRole("button", { name: "Mute alerts" });
+
+    fireEvent.press(muteButton);
+    fireEvent.press(muteButton);
+
+    await screen.findByText("Alerts from this group are muted.");
+    expect(api.getRequestBodies(`PATCH ${MEMBERSHIP_PATH}`)).toHaveLength(1);
+  });
+
   test("lead to the phone's settings when the permission is denied", async () => {
     const { notifications } = (await openJoinedGroup()).services;
     await act(async () => notifications.permission.setState("denied"));
@@ -178,7 +227,7 @@ describe("alerts", () => {
 describe("the membership", () => {
   test("ends after a confirmation, and the list shows again despite a draft", async () => {
     await openJoinedGroup();
-    await userEvent.paste(getNoteBox(), "Slow");
+    await fillField("Your note", "Slow");
     api.setResponse(`DELETE ${MEMBERSHIP_PATH}`);
     api.setResponse("GET /groups", buildGroupList());
 
@@ -207,7 +256,7 @@ describe("the membership", () => {
     await openJoinedGroup();
     api.setResponse("PATCH /account", { ...ACCOUNT, nickname: "Heron" });
     await pressButton(/Choose a nickname/);
-    await userEvent.paste(screen.getByLabelText("Nickname"), "Heron");
+    await fillField("Nickname", "Heron");
     setGroup({ members: [{ ...self, nickname: "Heron" }] });
 
     await pressButton("Save");

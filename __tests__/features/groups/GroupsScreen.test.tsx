@@ -41,7 +41,7 @@ describe("the list", () => {
     expect(screen.getByText("21 members · 3 days together")).toBeOnTheScreen();
   });
 
-  test("shows how many holders a badge still gathering has", async () => {
+  test("shows the holder count of a badge whose group has not opened", async () => {
     await openGroupsTab();
 
     expect(await screen.findByText("3 of 5 badge holders have gathered")).toBeOnTheScreen();
@@ -103,7 +103,7 @@ describe("the list", () => {
 });
 
 describe("offline", () => {
-  async function cacheListAndQuit() {
+  async function cacheListAndStopApp() {
     const app = await openGroupsTab();
     await findJoinButton();
     await screen.unmountAsync();
@@ -112,7 +112,7 @@ describe("offline", () => {
   }
 
   test("shows the cached list with its label and Join disabled after a restart", async () => {
-    const services = await cacheListAndQuit();
+    const services = await cacheListAndStopApp();
     services.isOnline.setState(false);
 
     await openGroupsTab({ services });
@@ -122,7 +122,7 @@ describe("offline", () => {
   });
 
   test("falls back to the cached list when the server refuses", async () => {
-    const services = await cacheListAndQuit();
+    const services = await cacheListAndStopApp();
     api.setError("GET /groups", "service_unavailable");
 
     await openGroupsTab({ services });
@@ -133,7 +133,7 @@ describe("offline", () => {
 
   test("does not show an earlier day's progress as today's", async () => {
     setGroupList({ joined: [BADGE_GROUP] });
-    const services = await cacheListAndQuit();
+    const services = await cacheListAndStopApp();
     services.isOnline.setState(false);
     services.clock.setNow("2027-03-11T05:00:00+09:00");
 
@@ -156,7 +156,7 @@ describe("offline", () => {
 });
 
 describe("joining", () => {
-  async function tapJoinWhileSignedOut(accountFields = {}) {
+  async function pressJoinWhileSignedOut(accountFields = {}) {
     api.setResponse("POST /auth/nonce", { nonce: "nonce" });
     api.setResponse("POST /auth/session", {
       token: "token",
@@ -178,7 +178,7 @@ describe("joining", () => {
   test("leads through sign-in, nickname and rules into the tapped group", async () => {
     setGroupList({ hasAcceptedRules: false });
     api.setResponse("PATCH /account", ACCOUNT);
-    await tapJoinWhileSignedOut({ nickname: null });
+    await pressJoinWhileSignedOut({ nickname: null });
 
     await pressButton("Sign in with Google");
     await userEvent.paste(await screen.findByLabelText("Nickname"), "Still Water");
@@ -193,7 +193,7 @@ describe("joining", () => {
   });
 
   test("opens the group at once when the account that signs in is a member", async () => {
-    await tapJoinWhileSignedOut();
+    await pressJoinWhileSignedOut();
     setGroupList({ joined: [JOINED_OPEN_GROUP], joinable: [] });
 
     await pressButton("Sign in with Google");

@@ -1,4 +1,4 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import {
   buildGroupDetail,
@@ -8,7 +8,7 @@ import {
 } from "../../../dev/samples/buildGroups";
 import { ACCOUNT, openJoinedGroup, setUpFakeApi, signIn } from "../../support/groupScreens";
 import { openSettings } from "../../support/openSettings";
-import { pressButton } from "../../support/userSteps";
+import { pressButton, pressRow, selectOption } from "../../support/userSteps";
 
 const self = buildMember("Still Water", { uid: ACCOUNT.uid });
 const lotus = buildMember("Lotus");
@@ -30,7 +30,7 @@ beforeEach(() => {
 async function reportSpam(optionsLabel: string, subjectLabel: string) {
   await pressButton(optionsLabel);
   await pressButton(subjectLabel);
-  await userEvent.press(screen.getByRole("radio", { name: "Spam or advertising" }));
+  await selectOption("Spam or advertising");
   await pressButton("Send report");
 }
 
@@ -114,7 +114,7 @@ test("shows the note again after unblocking from the member's options", async ()
 test("unblocks from the list in Settings", async () => {
   api.setResponse("GET /blocks", { blockedMembers: [lotus] });
   await signIn(await openSettings());
-  await pressButton(/^Blocked members/);
+  await pressRow("Blocked members");
   await screen.findByText("Lotus");
   api.setResponse("GET /blocks", { blockedMembers: [] });
 

@@ -28,7 +28,7 @@ test("keeps only a group's latest alert about a finished member", async () => {
   expect(notifications.shown.getState()).toHaveLength(1);
 });
 
-test("words an alert in the app's language", async () => {
+test("translates an alert into the app's language", async () => {
   const { notifications, pushGateway } = await startRegisteredApp({
     getPreferredLocales: () => ["ko-KR"],
   });

@@ -12,7 +12,7 @@ import {
 } from "../../../dev/samples/buildGroups";
 import type { Scene, SceneContext } from "../Scene";
 import { beginFirstJoin, joinAsNewMember, openGroupsTab } from "../steps/groups";
-import { pressButton } from "../steps/navigation";
+import { fillField, openSettingsPage, pressButton, selectOption } from "../steps/navigation";
 import { restartWithValues } from "../steps/storage";
 
 type RouteHandler = (route: Route) => unknown;
@@ -112,17 +112,12 @@ async function openMemberOptions(context: SceneContext) {
 
 async function openBlockedMembers(context: SceneContext, blockedMembers: object[]) {
   await signInAsMember(context, { handlers: { "/blocks": respondWith({ blockedMembers }) } });
-  await pressButton(context, context.t("common.settings"));
-  await context.phone.getByText(context.t("settings.rows.blockedMembers")).click();
+  await openSettingsPage(context, context.t("settings.rows.blockedMembers"));
 }
 
 async function openPublicList(context: SceneContext, handler: RouteHandler) {
   await context.page.route(`${context.preview.apiUrl}/groups`, handler);
   await openGroupsTab(context);
-}
-
-function typeNote({ phone, t }: SceneContext, text: string) {
-  return phone.getByRole("textbox", { name: t("groups.notes.label") }).fill(text);
 }
 
 function goOffline({ page }: SceneContext) {
@@ -174,7 +169,11 @@ const groupScenes: Scene[] = [
     height: 1400,
     async prepare(context) {
       await openGroup(context, { group: OVERFULL_GROUP });
-      await typeNote(context, "Slow today, but I finished. ".repeat(4));
+      await fillField(
+        context,
+        context.t("groups.notes.label"),
+        "Slow today, but I finished. ".repeat(4),
+      );
       await goOffline(context);
     },
   },
@@ -203,7 +202,7 @@ const groupScenes: Scene[] = [
     async prepare(context) {
       await openMemberOptions(context);
       await pressButton(context, context.t("groups.report.note"));
-      await context.phone.getByRole("radio").first().click();
+      await selectOption(context, context.t("groups.report.reasons.offensive"));
     },
   },
   {

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { signInAs } from "./account";
-import { openTab, pressButton, type TranslatedDevice } from "./navigation";
+import { fillField, openTab, pressButton, type TranslatedDevice } from "./navigation";
 
 export function openGroupsTab(device: TranslatedDevice) {
   return openTab(device, "Groups");
@@ -17,7 +17,7 @@ export async function beginFirstJoin(
   await openGroupsTab(device);
   await pressButton(device, t("groups.join.actionLabel", { name: groupName }));
   await signInAs(device, randomUUID());
-  await phone.getByRole("textbox", { name: t("account.nickname.label") }).fill(nickname);
+  await fillField(device, t("account.nickname.label"), nickname);
   await pressButton(device, t("common.continue"));
   await phone.getByText(t("settings.rules.title")).waitFor();
 }

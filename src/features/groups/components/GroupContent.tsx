@@ -1,5 +1,6 @@
 import type { GroupDetail } from "@hapjang/contracts/api/groups";
 import type { Note } from "@hapjang/contracts/api/notes";
+import { sortBy } from "es-toolkit/array";
 import { useAtomValue } from "jotai";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -26,6 +27,7 @@ export function GroupContent({ group, isOffline }: { group: GroupDetail; isOffli
   const today = useAtomValue(todayAtom);
   const [selection, setSelection] = useState<{ uid: string; note?: Note } | null>(null);
   const { memberCount, members, metCount, notes } = group;
+  const sortedMembers = sortBy(members, [({ uid }) => (uid === ownUid ? 0 : 1)]);
   const selectedMember = members.find(({ uid }) => uid === selection?.uid);
   const isNicknameReset = members.some(({ uid, nickname }) => uid === ownUid && nickname === null);
 
@@ -65,7 +67,7 @@ export function GroupContent({ group, isOffline }: { group: GroupDetail; isOffli
 
       <SectionHeading>{t("groups.members.title", { metCount, memberCount })}</SectionHeading>
       <ListCard>
-        {members.map((member) => (
+        {sortedMembers.map((member) => (
           <MemberRow
             key={member.uid}
             member={member}

@@ -1,11 +1,14 @@
 import type { GroupDetail } from "@hapjang/contracts/api/groups";
+import { useAtomValue } from "jotai";
 import { Trans, useTranslation } from "react-i18next";
 import { StyleSheet, Text as NativeText, View } from "react-native";
 import { Text } from "react-native-paper";
 
+import { todayAtom } from "../../../atoms/deviceAtoms";
 import { AppIcon } from "../../../components/AppIcon";
 import { DawnCard } from "../../../components/DawnCard";
 import { ProgressBar } from "../../../components/ProgressBar";
+import { SplitRow } from "../../../components/SplitRow";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { dawnColors } from "../../../theme/colors";
 import { semiBold } from "../../../theme/fonts";
@@ -13,18 +16,24 @@ import { spacing } from "../../../theme/spacing";
 
 const RIDGE_HEIGHT = 60;
 const GROUND_HEIGHT = 32;
+const TEXT_COMPONENTS = { figure: <NativeText style={semiBold} /> };
 
 export function GroupProgressCard({ group }: { group: GroupDetail }) {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
-  const { dailyTarget, myShare, togetherDays, total, unit } = group;
-  const textComponents = { figure: <NativeText style={semiBold} /> };
+  const { formatDate, formatNumber } = useFormatters();
+  const today = useAtomValue(todayAtom);
+  const { dailyTarget, date, myShare, togetherDays, total, unit } = group;
+  // While the phone is offline, the cached totals can be from before midnight.
+  const title =
+    date < today
+      ? t("groups.detail.togetherOnDate", { date: formatDate(date, "monthDay") })
+      : t("groups.detail.togetherToday");
 
   return (
     <DawnCard ridgeHeight={RIDGE_HEIGHT} groundHeight={GROUND_HEIGHT} style={styles.card}>
-      <View style={styles.splitRow}>
+      <SplitRow style={styles.header}>
         <Text variant="bodyMedium" style={styles.text}>
-          {t("groups.detail.togetherToday")}
+          {title}
         </Text>
         {total >= dailyTarget && (
           <View style={styles.status}>
@@ -34,7 +43,7 @@ export function GroupProgressCard({ group }: { group: GroupDetail }) {
             </Text>
           </View>
         )}
-      </View>
+      </SplitRow>
       <View accessible style={styles.total}>
         <Text variant="displayMedium" maxFontSizeMultiplier={1.3} style={styles.text}>
           {formatNumber(total)}
@@ -46,7 +55,7 @@ export function GroupProgressCard({ group }: { group: GroupDetail }) {
       <View style={styles.bars}>
         <ProgressBar
           progress={total / dailyTarget}
-          accessibilityLabel={t("groups.detail.togetherToday")}
+          accessibilityLabel={title}
           color={dawnColors.gold}
           trackColor={dawnColors.track}
         />
@@ -59,18 +68,22 @@ export function GroupProgressCard({ group }: { group: GroupDetail }) {
           />
         </View>
       </View>
-      <View style={styles.splitRow}>
+      <SplitRow>
         <Text variant="bodyMedium" style={styles.text}>
-          <Trans i18nKey="groups.detail.myShare" values={{ myShare }} components={textComponents} />
+          <Trans
+            i18nKey={`groups.detail.myShare.${unit}`}
+            values={{ myShare }}
+            components={TEXT_COMPONENTS}
+          />
         </Text>
         <Text variant="bodyMedium" style={styles.text}>
           <Trans
             i18nKey="groups.detail.togetherDays"
             count={togetherDays}
-            components={textComponents}
+            components={TEXT_COMPONENTS}
           />
         </Text>
-      </View>
+      </SplitRow>
     </DawnCard>
   );
 }
@@ -78,12 +91,7 @@ export function GroupProgressCard({ group }: { group: GroupDetail }) {
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 20, paddingTop: spacing.md, paddingBottom: spacing.sm },
   text: { color: dawnColors.text },
-  splitRow: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "space-between",
-    columnGap: spacing.sm,
-  },
+  header: { alignItems: "center" },
   status: { flexDirection: "row", alignItems: "center", gap: spacing.xxs },
   statusText: { color: dawnColors.gold },
   total: {

@@ -14,6 +14,7 @@ export function GroupTerms({ group }: { group: Group }) {
       <IconText icon="bullseye-arrow">
         {t(`groups.terms.target.${group.unit}`, { amount })}
       </IconText>
+      <IconText icon="calendar-check-outline">{t("groups.terms.streak")}</IconText>
       <IconText icon="account-group-outline">{t("groups.terms.togetherDay")}</IconText>
     </>
   );

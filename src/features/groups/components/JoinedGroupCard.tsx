@@ -1,11 +1,12 @@
 import type { GroupList } from "@hapjang/contracts/api/groups";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { OutlinedCard } from "../../../components/OutlinedCard";
 import { ProgressBar } from "../../../components/ProgressBar";
 import { SecondaryText } from "../../../components/SecondaryText";
+import { SplitRow } from "../../../components/SplitRow";
 import { spacing } from "../../../theme/spacing";
 import { useAppTheme } from "../../../theme/themes";
 import { GroupSummary } from "./GroupSummary";
@@ -30,14 +31,14 @@ export function JoinedGroupCard({ group, hasTodayProgress }: JoinedGroupCardProp
       <GroupSummary group={group} />
       {hasTodayProgress && (
         <>
-          <View style={styles.figures}>
+          <SplitRow style={styles.figures}>
             <SecondaryText>
               {t("groups.list.finishedToday", { count: metCount, memberCount })}
             </SecondaryText>
             <SecondaryText>
               {t(`groups.list.progress.${unit}`, { total, dailyTarget })}
             </SecondaryText>
-          </View>
+          </SplitRow>
           <ProgressBar
             progress={total / dailyTarget}
             accessibilityLabel={t("groups.detail.togetherToday")}
@@ -51,11 +52,5 @@ export function JoinedGroupCard({ group, hasTodayProgress }: JoinedGroupCardProp
 
 const styles = StyleSheet.create({
   content: { gap: spacing.xs },
-  figures: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "space-between",
-    columnGap: spacing.xs,
-    marginTop: spacing.xxs,
-  },
+  figures: { marginTop: spacing.xxs },
 });

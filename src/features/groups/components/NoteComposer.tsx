@@ -11,10 +11,13 @@ import { DiscardChangesGuard } from "../../../components/DiscardChangesGuard";
 import { FieldError } from "../../../components/FieldError";
 import { SecondaryText } from "../../../components/SecondaryText";
 import { fonts } from "../../../theme/fonts";
-import { MIN_TOUCH_SIZE, spacing } from "../../../theme/spacing";
+import { spacing } from "../../../theme/spacing";
 import { useAppTheme } from "../../../theme/themes";
 import { groupActionsAtom } from "../atoms";
 import { useGroupMutation } from "../hooks/useGroupMutation";
+
+/** Two lines of text. */
+const MIN_INPUT_HEIGHT = 72;
 
 interface NoteComposerProps {
   groupId: string;
@@ -61,45 +64,48 @@ export function NoteComposer({ groupId, hasPostedToday, isOffline }: NoteCompose
 
   return (
     <View style={styles.composer}>
-      <TextInput
-        multiline
-        // The field grows with its text, and the screen does the scrolling.
-        scrollEnabled={false}
-        submitBehavior="blurAndSubmit"
-        returnKeyType="done"
-        aria-label={t("groups.notes.label")}
-        aria-disabled={hasPostedToday}
-        editable={isEditable}
-        placeholder={t(hasPostedToday ? "groups.notes.posted" : "groups.notes.placeholder")}
-        placeholderTextColor={colors.onSurfaceVariant}
-        cursorColor={colors.primary}
-        value={field.value}
-        onChangeText={field.onChange}
-        style={[styles.input, { color: colors.onSurface, backgroundColor: colors.surfaceVariant }]}
-      />
+      <View style={styles.row}>
+        <TextInput
+          multiline
+          // The field grows with its text, and the screen does the scrolling.
+          scrollEnabled={false}
+          submitBehavior="blurAndSubmit"
+          returnKeyType="done"
+          aria-label={t("groups.notes.label")}
+          aria-disabled={hasPostedToday}
+          editable={isEditable}
+          placeholder={t(hasPostedToday ? "groups.notes.posted" : "groups.notes.placeholder")}
+          placeholderTextColor={colors.onSurfaceVariant}
+          cursorColor={colors.primary}
+          value={field.value}
+          onChangeText={field.onChange}
+          style={[
+            styles.input,
+            { color: colors.onSurface, backgroundColor: colors.surfaceVariant },
+          ]}
+        />
+        {!hasPostedToday && (
+          <View style={styles.actions}>
+            <AppIconButton
+              icon="send"
+              mode="contained-tonal"
+              size={20}
+              iconColor={colors.primary}
+              containerColor={colors.primaryContainer}
+              accessibilityLabel={t("groups.notes.post")}
+              disabled={!canPost}
+              loading={postMutation.isPending}
+              onPress={handleSubmit(({ text }) => postMutation.mutate(text))}
+            />
+            <SecondaryText>
+              {characterCount}/{MAX_NOTE_LENGTH}
+            </SecondaryText>
+          </View>
+        )}
+      </View>
       {fieldState.error && <FieldError message={fieldState.error.message} />}
-      {!hasPostedToday && (
-        <View style={styles.footer}>
-          {isOffline && (
-            <SecondaryText style={styles.hint}>{t("groups.notes.offline")}</SecondaryText>
-          )}
-          <SecondaryText>
-            {characterCount}/{MAX_NOTE_LENGTH}
-          </SecondaryText>
-          <AppIconButton
-            icon="send"
-            mode="contained-tonal"
-            size={20}
-            iconColor={colors.primary}
-            containerColor={colors.primaryContainer}
-            accessibilityLabel={t("groups.notes.post")}
-            disabled={!canPost}
-            loading={postMutation.isPending}
-            onPress={handleSubmit(({ text }) => postMutation.mutate(text))}
-          />
-        </View>
-      )}
-      <DiscardChangesGuard hasUnsavedChanges={characterCount > 0 && !hasPostedToday} />
+      {isOffline && !hasPostedToday && <SecondaryText>{t("groups.notes.offline")}</SecondaryText>}
+      {!hasPostedToday && <DiscardChangesGuard hasUnsavedChanges={characterCount > 0} />}
     </View>
   );
 }
@@ -110,18 +116,15 @@ function countNoteCharacters(text: string): number {
 
 const styles = StyleSheet.create({
   composer: { gap: spacing.xs, padding: spacing.md },
+  row: { flexDirection: "row", alignItems: "flex-end", gap: spacing.sm },
   input: {
     ...fonts.bodyLarge,
-    minHeight: MIN_TOUCH_SIZE,
+    flex: 1,
+    minHeight: MIN_INPUT_HEIGHT,
     borderRadius: spacing.sm,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.sm,
+    textAlignVertical: "top",
   },
-  footer: {
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "flex-end",
-    gap: spacing.sm,
-  },
-  hint: { flex: 1 },
+  actions: { alignItems: "center", gap: spacing.xxs },
 });

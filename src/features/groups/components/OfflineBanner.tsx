@@ -19,7 +19,7 @@ export function OfflineBanner({ fetchedAt, onRetry }: OfflineBannerProps) {
   const isOnline = useAtomValue(isOnlineAtom);
   const today = useAtomValue(todayAtom);
 
-  function describeAge(dateTime: OffsetDateTime) {
+  function describeLastUpdate(dateTime: OffsetDateTime) {
     const date = getLocalDate(dateTime);
     const time = date === today ? formatTime(getLocalTime(dateTime)) : formatDate(date, "monthDay");
     return t("groups.offline.labelWithTime", { time });
@@ -29,7 +29,7 @@ export function OfflineBanner({ fetchedAt, onRetry }: OfflineBannerProps) {
     <NoticeBanner
       icon="wifi-off"
       tone="neutral"
-      message={fetchedAt ? describeAge(fetchedAt) : t("groups.offline.label")}
+      message={fetchedAt ? describeLastUpdate(fetchedAt) : t("groups.offline.label")}
       action={isOnline ? { label: t("common.retry"), onPress: () => onRetry() } : undefined}
     />
   );

@@ -1,9 +1,10 @@
-import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { useQueryClient } from "@tanstack/react-query";
 import { useAtomValue, useSetAtom } from "jotai";
 import { useTranslation } from "react-i18next";
 
 import { deviceServicesAtom } from "../../../atoms/deviceAtoms";
 import { snackbarAtom } from "../../../atoms/snackbarAtom";
+import { useExclusiveMutation } from "../../../hooks/useExclusiveMutation";
 import { describeGroupError } from "../services/describeGroupError";
 import { ALL_GROUP_DATA_KEY, refreshQueries } from "../services/groupQueries";
 
@@ -20,7 +21,7 @@ export function useGroupMutation<Input = void>(
   const { reportError } = useAtomValue(deviceServicesAtom);
   const showSnackbar = useSetAtom(snackbarAtom);
 
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: action,
     onError(error) {
       reportError("A group action failed", error);

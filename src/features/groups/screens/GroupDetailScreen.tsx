@@ -29,10 +29,13 @@ export function GroupDetailScreen({ navigation, route }: ScreenProps<"GroupDetai
     }
   }, [hasLeft, navigation]);
 
-  if (!group || hasLeft) {
+  if (hasLeft) {
+    return null;
+  }
+  if (!group) {
     return (
       <Screen title={t("groups.detail.title")} refreshControl={refreshControl}>
-        {hasMembershipEnded || hasLeft ? (
+        {hasMembershipEnded ? (
           <MembershipEndedState />
         ) : (
           <QueryPlaceholder

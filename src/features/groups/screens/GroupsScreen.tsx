@@ -5,10 +5,10 @@ import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { accountAtom } from "../../../atoms/accountAtoms";
+import { DawnMessageCard } from "../../../components/DawnMessageCard";
 import { NoticeBanner } from "../../../components/NoticeBanner";
 import { Screen } from "../../../components/Screen";
 import { GroupSections } from "../components/GroupSections";
-import { GroupsIntroCard } from "../components/GroupsIntroCard";
 import { JoinFlow } from "../components/JoinFlow";
 import { OfflineBanner } from "../components/OfflineBanner";
 import { QueryPlaceholder } from "../components/QueryPlaceholder";
@@ -61,7 +61,12 @@ export function GroupsScreen() {
       {groupList ? (
         <>
           {isOffline && <OfflineBanner fetchedAt={groupList.fetchedAt} onRetry={refetch} />}
-          {groupList.joined.length === 0 && !isSuspended && <GroupsIntroCard />}
+          {groupList.joined.length === 0 && !isSuspended && (
+            <DawnMessageCard
+              title={t("groups.list.introTitle")}
+              message={t("groups.list.introMessage")}
+            />
+          )}
           <GroupSections
             groupList={groupList}
             canJoin={!isOffline && !isSuspended}

@@ -71,7 +71,7 @@ export function startGroupListCache(options: GroupListCacheOptions): GroupListCa
   }
 
   /** Memberships decide whether the socket connects, so they are fetched with no screen mounted. */
-  async function followAccount() {
+  async function refreshStoredList() {
     try {
       await Promise.all([accountSession.load(), storedList.load()]);
       if (storedList.getState()) {
@@ -85,7 +85,7 @@ export function startGroupListCache(options: GroupListCacheOptions): GroupListCa
     }
   }
 
-  void followAccount();
+  void refreshStoredList();
   return {
     getState: currentList.getState,
     subscribe: currentList.subscribe,
@@ -95,7 +95,7 @@ export function startGroupListCache(options: GroupListCacheOptions): GroupListCa
       storedList.subscribe(publishList),
       accountSession.subscribe(publishList),
       ...[accountSession, isForeground, isOnline].map((trigger) =>
-        trigger.subscribe(followAccount),
+        trigger.subscribe(refreshStoredList),
       ),
     ),
   };
