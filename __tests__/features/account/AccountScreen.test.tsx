@@ -4,6 +4,7 @@ import { buildBowSession } from "../../../dev/samples/buildSessions";
 import { AccountScreen } from "../../../src/features/account/screens/AccountScreen";
 import { renderApp } from "../../support/renderApp";
 import { createTestServices } from "../../support/startTestApp";
+import { pressButton } from "../../support/userSteps";
 
 const ACCOUNT = {
   uid: crypto.randomUUID(),
@@ -40,10 +41,6 @@ afterEach(() => fetchSpy.mockRestore());
 
 function countRequests(route: string) {
   return fetchSpy.mock.calls.filter(([path, { method }]) => `${method} ${path}` === route).length;
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press((await screen.findAllByRole("button", { name })).at(-1));
 }
 
 async function openAccountScreen(credential = { provider: "google", idToken: "id-token" }) {
@@ -219,6 +216,18 @@ test("deletes the account after a confirmation and keeps the records", async () 
 
   expect(await screen.findByText("Your account has been deleted.")).toBeOnTheScreen();
   expect(screen.getByText("1 record, 2 badges only on this phone")).toBeOnTheScreen();
+});
+
+test("sends one account deletion for a double tap", async () => {
+  await openAndSignIn();
+  await pressButton(/Delete account/);
+  const confirmButton = await screen.findByRole("button", { name: "Delete for good" });
+
+  fireEvent.press(confirmButton);
+  fireEvent.press(confirmButton);
+
+  await screen.findByText("Your account has been deleted.");
+  expect(countRequests("DELETE /account")).toBe(1);
 });
 
 test("keeps the account when its deletion is cancelled", async () => {

@@ -57,7 +57,7 @@ export function AccountSummaryCard({ account }: { account: Account | null }) {
           )}
         </View>
       </View>
-      <Text aria-live="polite" variant="titleSmall" style={styles.coverage}>
+      <Text accessibilityLiveRegion="polite" variant="titleSmall" style={styles.coverage}>
         {describeCoverage()}
       </Text>
     </View>

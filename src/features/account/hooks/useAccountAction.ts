@@ -1,10 +1,10 @@
-import { useMutation } from "@tanstack/react-query";
 import { useAtomValue, useSetAtom } from "jotai";
 import { useTranslation } from "react-i18next";
 
 import { deviceServicesAtom } from "../../../atoms/deviceAtoms";
 import { snackbarAtom } from "../../../atoms/snackbarAtom";
 import { getErrorMessageKey } from "../../../core/api/getErrorMessageKey";
+import { useExclusiveMutation } from "../../../hooks/useExclusiveMutation";
 
 /** Returns a mutation that shows `successMessage`, or why `action` failed, in a snackbar. */
 export function useAccountAction<Input = void>(
@@ -15,10 +15,8 @@ export function useAccountAction<Input = void>(
   const { reportError } = useAtomValue(deviceServicesAtom);
   const showSnackbar = useSetAtom(snackbarAtom);
 
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: action,
-    // By default, a deletion tapped offline would wait and run unasked after reconnecting.
-    networkMode: "always",
     gcTime: 0,
     onSuccess() {
       if (successMessage) {
