@@ -1,4 +1,4 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { FakeClock } from "../../../dev/fakes/FakeClock";
 import { personalVersesAtom } from "../../../src/atoms/personalVerseAtoms";
@@ -6,18 +6,16 @@ import { createPersonalVerseStore } from "../../../src/core/records/personalVers
 import { getVerse } from "../../../src/features/verse/services/verseSchedule";
 import { fontFamilies } from "../../../src/theme/fonts";
 import { renderApp } from "../../support/renderApp";
+import { reopenAppAt } from "../../support/reopenAppAt";
 import { createTestServices } from "../../support/startTestApp";
+import { fillField, pressButton } from "../../support/userSteps";
 
 const TODAY = "2027-03-10";
 const VERSE = getVerse(TODAY);
 const PERSONAL_VERSE = { date: TODAY, text: "Begin again." };
 
-function pressButton(name) {
-  return userEvent.press(screen.getByRole("button", { name }));
-}
-
 function enterText(text) {
-  return userEvent.paste(screen.getByLabelText("Your own verse"), text);
+  return fillField("Your own verse", text);
 }
 
 async function renderToday(personalVerses = [], overrides = {}) {
@@ -76,6 +74,26 @@ describe("Today's card", () => {
   });
 });
 
+describe("after midnight", () => {
+  test("the verse opened from Today changes to the new day's", async () => {
+    const app = await openVerse();
+
+    await reopenAppAt(app, "2027-03-11T05:00:00+09:00");
+
+    expect(screen.getByText(getVerse("2027-03-11").en.explanation)).toBeOnTheScreen();
+  });
+
+  test("a draft is saved on the date for which it was begun", async () => {
+    const app = await openVerse([], "Write a verse");
+    await enterText("Begun before midnight");
+    await reopenAppAt(app, "2027-03-11T00:01:00+09:00");
+
+    await pressButton("Save");
+
+    expect([...app.store.get(personalVersesAtom).keys()]).toEqual([TODAY]);
+  });
+});
+
 describe("the calendar", () => {
   test("marks the dates that have a personal verse", async () => {
     await openVerse([{ date: "2027-03-15", text: "Later" }], "Verse calendar");
@@ -123,9 +141,10 @@ describe("the editor", () => {
   });
 
   test.each([
-    ["Write a few words before saving.", " \n "],
-    ["That’s 501 characters. Shorten it to 500.", "절".repeat(501)],
-  ])("refuses to save with “%s”", async (expectedMessage, text) => {
+    ["white space", " \n ", "Write a few words before saving."],
+    ["invisible characters", "\u200B\u3164", "Write a few words before saving."],
+    ["501 characters", "절".repeat(501), "That’s 501 characters. Shorten it to 500."],
+  ])("refuses to save %s", async (_description, text, expectedMessage) => {
     const app = await openVerse([], "Write a verse");
     await enterText(text);
 

@@ -1,6 +1,6 @@
 import type { LocalDate } from "@hapjang/contracts/primitives";
 import { Mutex } from "async-mutex";
-import { chunk, uniqBy } from "es-toolkit/array";
+import { uniqBy } from "es-toolkit/array";
 
 import { type PersonalVerse, personalVerseSchema } from "../../models/personalVerse";
 import { createObservable, type Observable } from "../observable";
@@ -8,11 +8,10 @@ import { parseJson } from "../parseJson";
 import type { KeyValueStorage } from "../platform/KeyValueStorage";
 import { memoizeSuccess } from "../storage/memoizeSuccess";
 import { quarantineTexts } from "../storage/quarantine";
+import { readTextsByPrefix } from "../storage/readTextsByPrefix";
 
 // Each verse has its own key, so that no row grows and a damaged row affects one verse only.
 const KEY_PREFIX = "personalVerses/";
-/** SQLite on older Android versions binds at most 999 values in one query. */
-const MAX_KEYS_PER_READ = 500;
 
 type TextByDate = ReadonlyMap<LocalDate, string>;
 
@@ -32,20 +31,14 @@ export function getPersonalVerseKey(date: LocalDate): string {
 
 /** Reads every verse, and moves each row that fails validation to the quarantine. */
 async function readVerses(storage: KeyValueStorage): Promise<PersonalVerse[]> {
-  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
   const verses: PersonalVerse[] = [];
-  for (const keyBatch of chunk(keys, MAX_KEYS_PER_READ)) {
-    for (const [key, json] of Object.entries(await storage.getMany(keyBatch))) {
-      if (json === null) {
-        throw new Error(`getMany returned null for the listed key ${key}`);
-      }
-      const verse = parseJson(json, personalVerseSchema);
-      if (verse) {
-        verses.push(verse);
-      } else {
-        await quarantineTexts(storage, key, [json]);
-        await storage.removeMany([key]);
-      }
+  for (const [key, json] of await readTextsByPrefix(storage, KEY_PREFIX)) {
+    const verse = parseJson(json, personalVerseSchema);
+    if (verse) {
+      verses.push(verse);
+    } else {
+      await quarantineTexts(storage, key, [json]);
+      await storage.removeMany([key]);
     }
   }
   return verses;

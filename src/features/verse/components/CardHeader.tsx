@@ -1,8 +1,7 @@
-import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 
 import { SecondaryText } from "../../../components/SecondaryText";
-import { spacing } from "../../../theme/spacing";
+import { SplitRow } from "../../../components/SplitRow";
 import { type Tone, useToneColors } from "../../../theme/tones";
 
 interface CardHeaderProps {
@@ -14,21 +13,11 @@ interface CardHeaderProps {
 export function CardHeader({ title, tone, detail }: CardHeaderProps) {
   const { color } = useToneColors(tone);
   return (
-    <View style={styles.row}>
+    <SplitRow>
       <Text variant="labelLarge" style={{ color }}>
         {title}
       </Text>
       {detail !== undefined && <SecondaryText>{detail}</SecondaryText>}
-    </View>
+    </SplitRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "baseline",
-    justifyContent: "space-between",
-    columnGap: spacing.xs,
-  },
-});

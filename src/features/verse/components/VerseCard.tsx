@@ -26,10 +26,7 @@ export function VerseCard() {
   const dateLabel = useDateLabel(today, "monthDay");
 
   return (
-    <OutlinedCard
-      onPress={() => navigation.navigate("Verse", { date: today })}
-      contentStyle={styles.content}
-    >
+    <OutlinedCard onPress={() => navigation.navigate("Verse")} contentStyle={styles.content}>
       <CardHeader title={t("verse.today")} tone="bowing" detail={dateLabel} />
       {personalText !== undefined && (
         <View style={[styles.personalVerse, { borderColor: colors.outlineVariant }]}>

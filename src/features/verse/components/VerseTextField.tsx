@@ -17,9 +17,9 @@ export function VerseTextField({ control }: { control: Control<PersonalVerse> })
   const length = countCharacters(field.value.trim());
   const lengths = { length, maxLength: MAX_PERSONAL_VERSE_LENGTH };
   const errorMessage =
-    fieldState.error?.type === "too_small"
-      ? t("verse.editor.empty")
-      : t("verse.editor.tooLong", lengths);
+    fieldState.error?.type === "custom"
+      ? t("verse.editor.tooLong", lengths)
+      : t("verse.editor.empty");
 
   return (
     <TextField

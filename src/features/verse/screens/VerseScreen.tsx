@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 
+import { todayAtom } from "../../../atoms/deviceAtoms";
 import { personalVersesAtom } from "../../../atoms/personalVerseAtoms";
 import { AppIconButton } from "../../../components/AppIconButton";
 import { OutlinedCard } from "../../../components/OutlinedCard";
@@ -16,8 +17,9 @@ import { WriteVerseButton } from "../components/WriteVerseButton";
 import { useVerse } from "../hooks/useVerse";
 
 export function VerseScreen({ navigation, route }: ScreenProps<"Verse">) {
-  const { date } = route.params;
   const { t } = useTranslation();
+  const today = useAtomValue(todayAtom);
+  const date = route.params?.date ?? today;
   const { explanation } = useVerse(date);
   const personalText = useAtomValue(personalVersesAtom).get(date);
 
