@@ -26,6 +26,15 @@ async function readStoredCounts({ services }) {
   return sessionRepository.getState().bowSessions.map((session) => session.count);
 }
 
+/** Holds every write to `storage` until the returned function is called. */
+function blockWrites(storage) {
+  const setMany = storage.setMany.bind(storage);
+  let resolveBarrier;
+  const writeBarrier = new Promise((resolve) => (resolveBarrier = resolve));
+  storage.setMany = (entries) => writeBarrier.then(() => setMany(entries));
+  return () => act(async () => resolveBarrier());
+}
+
 function getFirst108Badge({ store }) {
   return store.get(badgesAtom).find((badge) => badge.key === "first-108");
 }
@@ -78,16 +87,12 @@ describe("acceptance check 6", () => {
 describe("the stepper", () => {
   test("counts every press while an earlier write is pending", async () => {
     const app = await renderDetail();
-    const { storage } = app.services;
-    const setMany = storage.setMany.bind(storage);
-    let releaseWrites;
-    const writeBarrier = new Promise((resolve) => (releaseWrites = resolve));
-    storage.setMany = (entries) => writeBarrier.then(() => setMany(entries));
+    const releaseWrites = blockWrites(app.services.storage);
 
     await pressButton("One bow more");
     await pressButton("One bow more");
     await pressButton("One bow more");
-    await act(async () => releaseWrites());
+    await releaseWrites();
 
     expect(await readStoredCounts(app)).toEqual([111]);
   });
@@ -177,6 +182,18 @@ describe("deleting", () => {
 
     expect(screen.getByText("No sessions yet")).toBeOnTheScreen();
     expect(await readStoredCounts(app)).toEqual([]);
+  });
+
+  test("stays on History when the user goes back during the write", async () => {
+    const app = await renderDetail();
+    const releaseWrites = blockWrites(app.services.storage);
+    await pressButton("Delete session");
+    await pressButton("Delete");
+
+    await pressButton("Back");
+    await releaseWrites();
+
+    expect(screen.getByText("No sessions yet")).toBeOnTheScreen();
   });
 
   test("keeps the session when cancelled", async () => {
