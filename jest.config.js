@@ -42,6 +42,8 @@ const nodeProject = {
 
 module.exports = {
   testTimeout: 120_000,
+  // Each component test file loads React Native again, so a long-lived worker keeps growing.
+  workerIdleMemoryLimit: "1GB",
   projects: [
     {
       ...nodeProject,
