@@ -1,5 +1,5 @@
 import type { WatchMessage } from "@hapjang/contracts/watchMessages";
-import { millisecondsInHour } from "date-fns/constants";
+import { millisecondsInHour, millisecondsInSecond } from "date-fns/constants";
 
 import { createEmitter } from "../../../core/emitter";
 import type { Clock } from "../../../core/platform/Clock";
@@ -19,7 +19,7 @@ export function createPracticeTracker(clock: Clock) {
         bowingDeadlineMs = message.isBowing ? clock.getNowMs() + BOWING_TIMEOUT_MS : 0;
         break;
       case "meditationStarted":
-        meditationDeadlineMs = clock.getNowMs() + message.remainingSec * 1000;
+        meditationDeadlineMs = clock.getNowMs() + message.remainingSec * millisecondsInSecond;
         break;
       case "meditationEndedEarly":
         meditationDeadlineMs = 0;
