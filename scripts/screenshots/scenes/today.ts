@@ -40,6 +40,16 @@ export const scenes: Scene[] = [
       }, JSON.stringify(BOW_SESSION_MESSAGE)),
   },
   {
+    name: "today-streak-ended",
+    prepare: ({ page }) =>
+      page.evaluate(() => {
+        const { clock, isForeground } = window.hapjang.services;
+        isForeground.setState(false);
+        clock.setNow("2027-03-12T09:00:00+09:00");
+        isForeground.setState(true);
+      }),
+  },
+  {
     name: "today-streak-hidden",
     prepare: (context) =>
       restartWithValues(context, {
