@@ -4,10 +4,10 @@ import { buildPracticeGoal } from "../../../dev/samples/buildPracticeGoal";
 import { buildBowSession } from "../../../dev/samples/buildSessions";
 import type { ExportData } from "../../../src/features/transfer/services/exportFormat";
 import type { Scene, SceneContext } from "../Scene";
+import { openSettingsPage, pressRow } from "../steps/navigation";
 
-async function openTransfer({ phone, t }: SceneContext) {
-  await phone.getByRole("button", { name: t("common.settings"), exact: true }).click();
-  await phone.getByText(t("settings.rows.dataTransfer")).click();
+function openTransfer(context: SceneContext) {
+  return openSettingsPage(context, context.t("settings.rows.dataTransfer"));
 }
 
 /** Exports the phone's data, replaces the fields that `getChanges` returns, and imports the result. */
@@ -19,12 +19,12 @@ async function importChangedExport(
   await openTransfer(context);
   const [download] = await Promise.all([
     page.waitForEvent("download"),
-    phone.getByText(t("transfer.tasks.exportJson.title")).click(),
+    pressRow(context, t("transfer.tasks.exportJson.title")),
   ]);
   const data = JSON.parse(await readFile(await download.path(), "utf8"));
   const [fileChooser] = await Promise.all([
     page.waitForEvent("filechooser"),
-    phone.getByText(t("transfer.tasks.importFile.title")).click(),
+    pressRow(context, t("transfer.tasks.importFile.title")),
   ]);
   await fileChooser.setFiles({
     name: download.suggestedFilename(),

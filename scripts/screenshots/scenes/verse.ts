@@ -1,6 +1,7 @@
 import { getPersonalVerseKey } from "../../../src/core/records/personalVerseStore";
 import { MAX_PERSONAL_VERSE_LENGTH } from "../../../src/models/personalVerse";
 import type { Scene, SceneContext } from "../Scene";
+import { fillField, pressButton, pressRow } from "../steps/navigation";
 import { restartWithValues } from "../steps/storage";
 
 const PERSONAL_VERSE_DATES = ["2027-03-02", "2027-03-10", "2027-03-15", "2027-03-27"];
@@ -18,9 +19,10 @@ function storeVerses(context: SceneContext, text = PERSONAL_TEXTS[context.langua
   return restartWithValues(context, Object.fromEntries(entries));
 }
 
-async function openVerse({ phone, t }: SceneContext, ...buttonNames: string[]) {
-  for (const name of [t("verse.today"), ...buttonNames]) {
-    await phone.getByRole("button", { name }).click();
+async function openVerse(context: SceneContext, ...buttonNames: string[]) {
+  await pressRow(context, context.t("verse.today"));
+  for (const name of buttonNames) {
+    await pressButton(context, name);
   }
 }
 
@@ -31,12 +33,12 @@ export const scenes: Scene[] = [
     name: "verse-longest",
     height: 860,
     async prepare(context) {
-      const { phone, t } = context;
+      const { t } = context;
       // The longest verse falls on 15 October.
       const monthSteps = Array.from({ length: 7 }, () => t("history.next.month"));
       await openVerse(context, t("verse.calendar.title"), ...monthSteps);
-      await phone.getByRole("button", { name: /October 15|10월 15일/ }).click();
-      await phone.getByText(t("verse.calendar.dayVerse")).click();
+      await pressButton(context, /October 15|10월 15일/);
+      await pressRow(context, t("verse.calendar.dayVerse"));
     },
   },
   {
@@ -75,7 +77,7 @@ export const scenes: Scene[] = [
     async prepare(context) {
       await storeVerses(context);
       await openVerse(context, context.t("verse.personal.edit"));
-      await context.phone.getByRole("textbox").fill(buildLongText(context, 520));
+      await fillField(context, context.t("verse.personal.title"), buildLongText(context, 520));
     },
   },
   {
