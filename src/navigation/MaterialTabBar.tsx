@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import { StyleSheet } from "react-native";
 import { BottomNavigation } from "react-native-paper";
 
 import { useAppTheme } from "../theme/themes";
@@ -10,6 +11,7 @@ export function MaterialTabBar({ state, descriptors, navigation, insets }: Botto
       navigationState={state}
       safeAreaInsets={insets}
       style={{ backgroundColor: colors.tabBar }}
+      activeIndicatorStyle={styles.activeIndicator}
       getLabelText={({ route }) => descriptors[route.key]?.options.title}
       getAccessibilityLabel={({ route }) => descriptors[route.key]?.options.title}
       renderIcon={({ route, focused, color }) =>
@@ -19,3 +21,8 @@ export function MaterialTabBar({ state, descriptors, navigation, insets }: Botto
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Five of Paper's 64-point indicators would touch both edges of a 320-point screen.
+  activeIndicator: { width: 56 },
+});
