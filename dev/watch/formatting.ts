@@ -4,7 +4,7 @@ export function formatCount(count: number): string {
 }
 
 /** Returns `12:48` up to and including 60 minutes, and `1:02:48` above. */
-export function formatDuration(durationSec: number): string {
+export function formatElapsedTime(durationSec: number): string {
   const padDigits = (value: number) => String(value).padStart(2, "0");
   const minutes = Math.floor(durationSec / 60);
   const seconds = padDigits(durationSec % 60);

@@ -4,7 +4,7 @@ import { type ReactNode, useMemo } from "react";
 import { StatusBar, useColorScheme } from "react-native";
 import { PaperProvider } from "react-native-paper";
 
-import { settingsAtom } from "../atoms/preferenceAtoms";
+import { userSettingsAtom } from "../atoms/preferenceAtoms";
 import { AppIcon } from "../components/AppIcon";
 import { themes } from "../theme/themes";
 
@@ -12,7 +12,7 @@ const PAPER_SETTINGS = { icon: AppIcon };
 
 export function ThemeProviders({ children }: { children: ReactNode }) {
   const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
-  const { theme: preference } = useAtomValue(settingsAtom);
+  const { theme: preference } = useAtomValue(userSettingsAtom);
   const theme = themes[preference === "system" ? systemScheme : preference];
   const navigationTheme = useMemo(
     () => ({

@@ -7,14 +7,14 @@ import type { StoredValue } from "../core/storage/storedValue";
 import type { Settings } from "../models/settings";
 import { createInjectedAtom, createServiceAtoms } from "./serviceAtoms";
 
-export const { serviceAtom: settingsStoreAtom, stateAtom: settingsAtom } =
+export const { serviceAtom: settingsStoreAtom, stateAtom: userSettingsAtom } =
   createServiceAtoms<StoredValue<Settings>>("settingsStore");
 
 export const i18nAtom = createInjectedAtom<I18n>("i18n");
 
 export const preferredLocalesAtom = createInjectedAtom<string[]>("preferredLocales");
 
-const languagePreferenceAtom = atom((get) => get(settingsAtom).language);
+const languagePreferenceAtom = atom((get) => get(userSettingsAtom).language);
 
 export const localeAtom = atom((get) =>
   selectLocale(get(languagePreferenceAtom), get(preferredLocalesAtom)),

@@ -7,7 +7,7 @@ import { StyleSheet, View } from "react-native";
 import { todayAtom } from "../atoms/deviceAtoms";
 import { localeAtom } from "../atoms/preferenceAtoms";
 import { addDays, type LocalMonth } from "../core/time/localDates";
-import { addMonths, buildMonthGrid, getFirstDate, getWeekStart } from "../core/time/monthGrid";
+import { addMonths, getFirstDate, getWeekStart, listMonthWeeks } from "../core/time/monthGrid";
 import { useFormatters } from "../hooks/useFormatters";
 import { spacing } from "../theme/spacing";
 import { DAY_HEIGHT, type DayMark, MonthCalendarDay } from "./MonthCalendarDay";
@@ -43,7 +43,7 @@ export function MonthCalendar({
   const isMonthEnabled = (candidate: LocalMonth) => isDateEnabled(getFirstDate(candidate));
 
   function renderMonth(pageMonth: LocalMonth) {
-    return buildMonthGrid(pageMonth, weekStartsOn).map((week, rowIndex) => (
+    return listMonthWeeks(pageMonth, weekStartsOn).map((week, rowIndex) => (
       <View key={rowIndex} style={styles.row}>
         {week.map((date, columnIndex) =>
           date ? (
@@ -82,7 +82,7 @@ export function MonthCalendar({
       <MonthCalendarPager
         month={month}
         hasNextMonth={isMonthEnabled(addMonths(month, 1))}
-        height={buildMonthGrid(month, weekStartsOn).length * DAY_HEIGHT}
+        height={listMonthWeeks(month, weekStartsOn).length * DAY_HEIGHT}
         renderMonth={renderMonth}
         onMonthChange={onMonthChange}
       />

@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useAtomValue } from "jotai";
 
-import { settingsAtom } from "../atoms/preferenceAtoms";
+import { userSettingsAtom } from "../atoms/preferenceAtoms";
 import { AccountScreen } from "../features/account/screens/AccountScreen";
 import { PracticeGoalEditorScreen } from "../features/goal/screens/PracticeGoalEditorScreen";
 import { PracticeGoalScreen } from "../features/goal/screens/PracticeGoalScreen";
@@ -31,7 +31,7 @@ import { TabNavigator } from "./TabNavigator";
 const Stack = createNativeStackNavigator<StackRoutes>();
 
 export function StackNavigator() {
-  const { hasCompletedOnboarding } = useAtomValue(settingsAtom);
+  const { hasCompletedOnboarding } = useAtomValue(userSettingsAtom);
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -2,7 +2,7 @@
 import { FakeStorage } from "../../../dev/fakes/FakeStorage";
 import { databaseStateAtom } from "../../../src/atoms/deviceAtoms";
 import { personalVerseStoreAtom } from "../../../src/atoms/personalVerseAtoms";
-import { settingsAtom } from "../../../src/atoms/preferenceAtoms";
+import { userSettingsAtom } from "../../../src/atoms/preferenceAtoms";
 import { createTestServices, startTestApp } from "../../support/startTestApp";
 import textByKey from "./fixtures/storage-v1.json";
 
@@ -49,7 +49,7 @@ test("keeps the heart rate", async () => {
 });
 
 test("keeps every setting, although each has a default", () => {
-  expect(app.store.get(settingsAtom)).toMatchObject(JSON.parse(textByKey.settings));
+  expect(app.store.get(userSettingsAtom)).toMatchObject(JSON.parse(textByKey.settings));
 });
 
 test("keeps the Korean text and line break of a personal verse", () => {

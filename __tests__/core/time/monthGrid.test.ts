@@ -1,10 +1,10 @@
 import { selectLocale } from "../../../src/core/i18n/selectLocale";
 import {
   addMonths,
-  buildMonthGrid,
   getLastDate,
   getMonthIndex,
   getWeekStart,
+  listMonthWeeks,
 } from "../../../src/core/time/monthGrid";
 
 const SUNDAY = 0;
@@ -16,7 +16,7 @@ test.each([
 ])("in %s, puts 1 March 2027 at column index %i", (languageTag, expectedIndex) => {
   const { weekStartsOn } = selectLocale("system", [languageTag]);
 
-  const [firstWeek] = buildMonthGrid("2027-03", weekStartsOn);
+  const [firstWeek] = listMonthWeeks("2027-03", weekStartsOn);
 
   expect(firstWeek.indexOf("2027-03-01")).toBe(expectedIndex);
 });
@@ -26,11 +26,11 @@ test.each([
   ["2027-02", SUNDAY, 5],
   ["2027-01", SUNDAY, 6],
 ])("gives %s with weekStartsOn %i a grid of %i rows", (month, weekStartsOn, expectedRowCount) => {
-  expect(buildMonthGrid(month, weekStartsOn)).toHaveLength(expectedRowCount);
+  expect(listMonthWeeks(month, weekStartsOn)).toHaveLength(expectedRowCount);
 });
 
 test("pads the last week with empty cells", () => {
-  const lastWeek = buildMonthGrid("2027-01", SUNDAY).at(-1);
+  const lastWeek = listMonthWeeks("2027-01", SUNDAY).at(-1);
 
   expect(lastWeek).toEqual(["2027-01-31", null, null, null, null, null, null]);
 });

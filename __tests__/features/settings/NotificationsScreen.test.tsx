@@ -1,6 +1,6 @@
 import { act, fireEventAsync, screen } from "@testing-library/react-native";
 
-import { settingsAtom } from "../../../src/atoms/preferenceAtoms";
+import { userSettingsAtom } from "../../../src/atoms/preferenceAtoms";
 import { openSettings } from "../../support/openSettings";
 import { fillField, pressButton, pressRow } from "../../support/userSteps";
 
@@ -20,7 +20,7 @@ test("switches the evening digest off", async () => {
 
   await setSwitch("Evening digest", false);
 
-  expect(store.get(settingsAtom).isDigestEnabled).toBe(false);
+  expect(store.get(userSettingsAtom).isDigestEnabled).toBe(false);
 });
 
 test("schedules the reminder at the chosen time", async () => {

@@ -4,7 +4,7 @@ import { omit } from "es-toolkit/object";
 import { buildCueRule } from "../../../dev/samples/buildWatchSettings";
 import { personalVersesAtom, personalVerseStoreAtom } from "../../../src/atoms/personalVerseAtoms";
 import { practiceGoalsAtom, practiceGoalStoreAtom } from "../../../src/atoms/practiceGoalAtoms";
-import { settingsAtom, settingsStoreAtom } from "../../../src/atoms/preferenceAtoms";
+import { settingsStoreAtom, userSettingsAtom } from "../../../src/atoms/preferenceAtoms";
 import { cueRulesAtom, cueRuleStoreAtom } from "../../../src/atoms/watchSettingsAtoms";
 import { mixStoreAtom } from "../../../src/features/sound/atoms";
 import { CUSTOM_MIX_ID, PRESET_MIXES } from "../../../src/models/soundMix";
@@ -113,7 +113,7 @@ test.each([
 
   await importFile(app, buildExportText({ settings }));
 
-  expect(app.store.get(settingsAtom)).toMatchObject(changes);
+  expect(app.store.get(userSettingsAtom)).toMatchObject(changes);
 });
 
 test("requests the notification permission for an imported reminder", async () => {

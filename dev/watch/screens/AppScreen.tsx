@@ -3,7 +3,7 @@ import { use } from "react";
 import type { WatchScreen } from "../../../watch/typescript/view";
 import { BeadRing } from "../components/layout";
 import { Question } from "../components/Question";
-import { formatCount, formatDuration } from "../formatting";
+import { formatCount, formatElapsedTime } from "../formatting";
 import { WatchContext } from "../WatchContext";
 import { BowSessionContent } from "./BowSessionContent";
 import { BowSetupScreen } from "./BowSetupScreen";
@@ -67,7 +67,7 @@ export function AppScreen({ screen }: { screen: WatchScreen }) {
     case "meditationEndConfirmation":
       return (
         <Question
-          figure={formatDuration(screen.remainingSec)}
+          figure={formatElapsedTime(screen.remainingSec)}
           question={strings.endMeditation}
           tone="meditation"
         />

@@ -4,7 +4,7 @@ import type { BowSummary } from "../../../watch/typescript/bowSummary";
 import { Column, Row } from "../components/layout";
 import { ScreenButton } from "../components/ScreenButton";
 import { Caption, Figure, StatusLabel } from "../components/WatchText";
-import { formatCount, formatDuration } from "../formatting";
+import { formatCount, formatElapsedTime } from "../formatting";
 import { WatchContext } from "../WatchContext";
 import { watchColors } from "../watchTheme";
 
@@ -27,7 +27,7 @@ export function BowSummaryContent({
           {formatCount(count)}
         </Figure>
         <Caption>
-          {formatDuration(durationSec)}
+          {formatElapsedTime(durationSec)}
           {meanHeartRateBpm !== null && ` · ${strings.heartRate(meanHeartRateBpm)}`}
         </Caption>
       </Column>

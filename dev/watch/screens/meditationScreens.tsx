@@ -7,7 +7,7 @@ import { ArcRing } from "../components/ArcRing";
 import { BackButton, Column, Footer, Row } from "../components/layout";
 import { ScreenButton } from "../components/ScreenButton";
 import { Caption, Figure, StatusLabel } from "../components/WatchText";
-import { formatDuration } from "../formatting";
+import { formatElapsedTime } from "../formatting";
 import { WatchContext } from "../WatchContext";
 import { SCREEN_SIZE, watchColors } from "../watchTheme";
 
@@ -38,7 +38,7 @@ export function MeditationScreen({
   volume,
 }: ScreenProps<"meditation">) {
   const { strings } = use(WatchContext);
-  const remainingTime = formatDuration(remainingSec);
+  const remainingTime = formatElapsedTime(remainingSec);
   return (
     <>
       <Figure size={72} accessibilityLabel={strings.remaining(remainingTime)}>
@@ -74,7 +74,7 @@ export function MeditationSummaryScreen({
           <StatusLabel color={watchColors.meditation}>
             {completed ? strings.meditationComplete : strings.saved}
           </StatusLabel>
-          <Figure size={66}>{formatDuration(actualSec)}</Figure>
+          <Figure size={66}>{formatElapsedTime(actualSec)}</Figure>
           <Caption>{strings.timeSat}</Caption>
         </Column>
         <ScreenButton button="done" label={strings.done} width={108} />

@@ -1,6 +1,6 @@
 // A month is stored as JSON Lines, so that a damaged line affects one session only.
 import { type SessionEntry, sessionEntrySchema } from "../../models/records";
-import { parseJson } from "../parseJson";
+import { parseValidatedJson } from "../parseValidatedJson";
 import type { KeyValueStorage } from "../platform/KeyValueStorage";
 import { quarantineTexts } from "../storage/quarantine";
 import { readTextsByPrefix } from "../storage/readTextsByPrefix";
@@ -27,7 +27,7 @@ function parseMonth(monthKey: string, text: string) {
   const entries: SessionEntry[] = [];
   const invalidLines: string[] = [];
   for (const line of text.split("\n").filter(Boolean)) {
-    const entry = parseJson(line, sessionEntrySchema);
+    const entry = parseValidatedJson(line, sessionEntrySchema);
     // Under the key of another month, an entry would outlive its own edit or deletion.
     if (entry && getMonthKey(entry) === monthKey) {
       entries.push(entry);

@@ -4,7 +4,7 @@ import { uniqBy } from "es-toolkit/array";
 
 import { type PersonalVerse, personalVerseSchema } from "../../models/personalVerse";
 import { createObservable, type Observable } from "../observable";
-import { parseJson } from "../parseJson";
+import { parseValidatedJson } from "../parseValidatedJson";
 import type { KeyValueStorage } from "../platform/KeyValueStorage";
 import { memoizeSuccess } from "../storage/memoizeSuccess";
 import { quarantineTexts } from "../storage/quarantine";
@@ -33,7 +33,7 @@ export function getPersonalVerseKey(date: LocalDate): string {
 async function readVerses(storage: KeyValueStorage): Promise<PersonalVerse[]> {
   const verses: PersonalVerse[] = [];
   for (const [key, json] of await readTextsByPrefix(storage, KEY_PREFIX)) {
-    const verse = parseJson(json, personalVerseSchema);
+    const verse = parseValidatedJson(json, personalVerseSchema);
     if (verse) {
       verses.push(verse);
     } else {

@@ -2,7 +2,7 @@ import { Mutex } from "async-mutex";
 import type { z } from "zod";
 
 import { createObservable, type Observable } from "../observable";
-import { parseJson } from "../parseJson";
+import { parseValidatedJson } from "../parseValidatedJson";
 import type { KeyValueStorage } from "../platform/KeyValueStorage";
 import { memoizeSuccess } from "./memoizeSuccess";
 import { quarantineTexts } from "./quarantine";
@@ -32,7 +32,7 @@ export function createStoredValue<Value>(
     if (!text) {
       return;
     }
-    const value = parseJson(text, schema);
+    const value = parseValidatedJson(text, schema);
     if (value === undefined) {
       await quarantineTexts(storage, key, [text]);
       await storage.removeMany([key]);

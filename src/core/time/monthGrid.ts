@@ -35,7 +35,7 @@ export function getWeekStart(date: LocalDate, weekStartsOn: number): LocalDate {
 }
 
 /** Returns one row of seven cells for each week of `month`. Cells outside `month` are `null`. */
-export function buildMonthGrid(month: LocalMonth, weekStartsOn: number): (LocalDate | null)[][] {
+export function listMonthWeeks(month: LocalMonth, weekStartsOn: number): (LocalDate | null)[][] {
   const startDate = getWeekStart(getFirstDate(month), weekStartsOn);
   const rowCount = Math.ceil((countDaysBetween(startDate, getLastDate(month)) + 1) / daysInWeek);
   const cells = range(rowCount * daysInWeek)

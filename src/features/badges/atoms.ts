@@ -2,7 +2,7 @@ import { atom } from "jotai/vanilla";
 
 import { badgesAtom } from "../../atoms/badgeAtoms";
 import { todayAtom } from "../../atoms/deviceAtoms";
-import { settingsAtom } from "../../atoms/preferenceAtoms";
+import { userSettingsAtom } from "../../atoms/preferenceAtoms";
 import { dayStatsAtom } from "../../atoms/recordAtoms";
 import { findNextBadge, forecastBadges } from "../../core/badges/forecastBadges";
 
@@ -12,7 +12,7 @@ export const badgeForecastsAtom = atom((get) =>
 
 /** A streak badge's progress would show the streak to a user who has hidden it. */
 export const nextBadgeAtom = atom((get) => {
-  const { isStreakVisible } = get(settingsAtom);
+  const { isStreakVisible } = get(userSettingsAtom);
   const candidates = get(badgeForecastsAtom).filter(
     (badge) => isStreakVisible || badge.category !== "streak",
   );

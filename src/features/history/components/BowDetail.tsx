@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { NoticeBanner } from "../../../components/NoticeBanner";
 import { splitBowsByDate } from "../../../core/records/sessionDates";
 import { useFormatters } from "../../../hooks/useFormatters";
-import { formatClockDuration } from "../services/formatDuration";
+import { formatClockDuration } from "../services/durationText";
 import { CountEditor } from "./CountEditor";
 import { HeartRateCard } from "./HeartRateCard";
 import { StatusChip } from "./StatusChip";

@@ -6,7 +6,7 @@ import Svg, { G, Line, Path, Rect, Text as SvgText } from "react-native-svg";
 import { useLayoutWidth } from "../../../hooks/useLayoutWidth";
 import { fontFamilies } from "../../../theme/fonts";
 import { useAppTheme } from "../../../theme/themes";
-import { formatDuration } from "../services/formatDuration";
+import { formatDurationWithUnits } from "../services/durationText";
 import { buildHeartRateAxis } from "../services/heartRateAxis";
 import { buildHeartRateSegments, type HeartRateSample } from "../services/heartRateSegments";
 
@@ -106,11 +106,11 @@ export function HeartRateChart({ samples, durationSec, highlightedMinutes }: Hea
           </SvgText>
           {middleMinuteSec > 0 && (
             <SvgText {...labelProps} x={getX(middleMinuteSec)} y={TIME_LABEL_Y} textAnchor="middle">
-              {formatDuration(middleMinuteSec, t)}
+              {formatDurationWithUnits(middleMinuteSec, t)}
             </SvgText>
           )}
           <SvgText {...labelProps} x={width} y={TIME_LABEL_Y} textAnchor="end">
-            {formatDuration(endSec, t)}
+            {formatDurationWithUnits(endSec, t)}
           </SvgText>
         </Svg>
       )}

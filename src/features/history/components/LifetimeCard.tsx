@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 
-import { settingsAtom } from "../../../atoms/preferenceAtoms";
+import { userSettingsAtom } from "../../../atoms/preferenceAtoms";
 import { DawnSky } from "../../../components/DawnSky";
 import { StatRow } from "../../../components/StatRow";
 import { useFormatters } from "../../../hooks/useFormatters";
@@ -17,7 +17,7 @@ const RIDGE_HEIGHT = 44;
 export function LifetimeCard() {
   const { t } = useTranslation();
   const { formatDate, formatNumber } = useFormatters();
-  const { isStreakVisible } = useAtomValue(settingsAtom);
+  const { isStreakVisible } = useAtomValue(userSettingsAtom);
   const { bowCount, practiceDayCount, meditationMin } = useAtomValue(lifetimeTotalsAtom);
   const longestStreak = useAtomValue(longestStreakAtom);
   const firstDate = useAtomValue(firstSessionDateAtom);

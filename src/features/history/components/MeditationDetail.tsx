@@ -16,7 +16,7 @@ import { getLocalDate } from "../../../core/time/offsetDateTimes";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { spacing } from "../../../theme/spacing";
 import { useAppTheme } from "../../../theme/themes";
-import { formatClockDuration } from "../services/formatDuration";
+import { formatClockDuration } from "../services/durationText";
 import { StatusChip } from "./StatusChip";
 import { SummaryCard } from "./SummaryCard";
 

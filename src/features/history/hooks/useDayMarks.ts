@@ -6,7 +6,7 @@ import { hasBows, hasMeditation } from "../../../core/records/streaks";
 import type { DayStat } from "../../../models/records";
 import { dawnColors } from "../../../theme/colors";
 import { useAppTheme } from "../../../theme/themes";
-import { formatDuration } from "../services/formatDuration";
+import { formatDurationWithUnits } from "../services/durationText";
 
 /** Returns a function that gives a day the mark that `CalendarLegend` explains. */
 export function useDayMarks() {
@@ -21,7 +21,9 @@ export function useDayMarks() {
       hasBows(dayStat) && t("common.bowCount", { count: dayStat.bowCount }),
       dayStat.targetMet && t("history.row.targetReached"),
       hasMeditation(dayStat) &&
-        t("history.row.meditation", { duration: formatDuration(dayStat.meditationSec, t) }),
+        t("history.row.meditation", {
+          duration: formatDurationWithUnits(dayStat.meditationSec, t),
+        }),
     ];
     return {
       label: compact(labels).join(", "),

@@ -4,7 +4,7 @@ import { compact } from "es-toolkit/array";
 import type { TFunction } from "i18next";
 
 import { splitBowsByDate } from "../../../core/records/sessionDates";
-import { formatDuration } from "./formatDuration";
+import { formatDurationWithUnits } from "./durationText";
 
 interface SessionDescription {
   title: string;
@@ -24,7 +24,7 @@ function describeBowSession(
       ? t("history.row.overnightShare", { share: overnightShare.bowCount, total: count })
       : t("common.bowCount", { count }),
     details: compact([
-      formatDuration(session.durationSec, t),
+      formatDurationWithUnits(session.durationSec, t),
       overnightShare === shares[0] && t("history.row.overnight"),
       count >= target && t("history.row.targetReached"),
       session.source === "edited" && t("history.row.edited"),
@@ -42,7 +42,7 @@ export function describeSession(
     return describeBowSession(session, date, t);
   }
   return {
-    title: t("history.row.meditation", { duration: formatDuration(session.actualSec, t) }),
+    title: t("history.row.meditation", { duration: formatDurationWithUnits(session.actualSec, t) }),
     details: [t(session.completed ? "history.row.completed" : "history.row.endedEarly")],
   };
 }

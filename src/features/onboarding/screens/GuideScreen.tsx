@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 
-import { settingsAtom } from "../../../atoms/preferenceAtoms";
+import { userSettingsAtom } from "../../../atoms/preferenceAtoms";
 import { AppButton } from "../../../components/AppButton";
 import { Screen } from "../../../components/Screen";
 import { useSaveSettings } from "../../../hooks/useSaveSettings";
@@ -19,7 +19,7 @@ type Step = (typeof STEPS)[number];
 
 export function GuideScreen({ navigation, route }: ScreenProps<"Guide">) {
   const { t } = useTranslation();
-  const { hasCompletedOnboarding } = useAtomValue(settingsAtom);
+  const { hasCompletedOnboarding } = useAtomValue(userSettingsAtom);
   const saveSettings = useSaveSettings();
   const [step, setStep] = useState<Step>(route.params?.initialStep ?? "joinPalms");
   const stepIndex = STEPS.indexOf(step);

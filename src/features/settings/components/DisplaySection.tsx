@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 
-import { settingsAtom } from "../../../atoms/preferenceAtoms";
+import { userSettingsAtom } from "../../../atoms/preferenceAtoms";
 import { ListCard } from "../../../components/ListCard";
 import { SectionHeading } from "../../../components/SectionHeading";
 import { SegmentedControl } from "../../../components/SegmentedControl";
@@ -14,7 +14,7 @@ import { spacing } from "../../../theme/spacing";
 
 export function DisplaySection() {
   const { t } = useTranslation();
-  const settings = useAtomValue(settingsAtom);
+  const settings = useAtomValue(userSettingsAtom);
   const saveSettings = useSaveSettings();
 
   return (

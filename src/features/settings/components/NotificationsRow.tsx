@@ -4,7 +4,7 @@ import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 
 import { deviceServicesAtom } from "../../../atoms/deviceAtoms";
-import { settingsAtom } from "../../../atoms/preferenceAtoms";
+import { userSettingsAtom } from "../../../atoms/preferenceAtoms";
 import { ListRow } from "../../../components/ListRow";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { useObservable } from "../../../hooks/useObservable";
@@ -13,7 +13,7 @@ export function NotificationsRow() {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const navigation = useNavigation();
-  const { isDigestEnabled, isReminderEnabled, reminderTime } = useAtomValue(settingsAtom);
+  const { isDigestEnabled, isReminderEnabled, reminderTime } = useAtomValue(userSettingsAtom);
   const permission = useObservable(useAtomValue(deviceServicesAtom).notifications.permission);
 
   function describeNotifications(): string {

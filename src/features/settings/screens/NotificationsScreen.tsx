@@ -2,7 +2,7 @@ import { useAtomValue } from "jotai";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { settingsAtom } from "../../../atoms/preferenceAtoms";
+import { userSettingsAtom } from "../../../atoms/preferenceAtoms";
 import { ListCard } from "../../../components/ListCard";
 import { ListRow } from "../../../components/ListRow";
 import { usePlatformComponents } from "../../../components/PlatformComponents";
@@ -18,7 +18,7 @@ export function NotificationsScreen() {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const { DatePicker } = usePlatformComponents();
-  const settings = useAtomValue(settingsAtom);
+  const settings = useAtomValue(userSettingsAtom);
   const saveSettings = useSaveSettings();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 

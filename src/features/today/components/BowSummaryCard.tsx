@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 
-import { settingsAtom } from "../../../atoms/preferenceAtoms";
+import { userSettingsAtom } from "../../../atoms/preferenceAtoms";
 import { dayStatsAtom, streakAtom, weekStatsAtom } from "../../../atoms/recordAtoms";
 import { DawnCard } from "../../../components/DawnCard";
 import { WeekDots } from "../../../components/WeekDots";
@@ -14,7 +14,7 @@ import { TodayBowCount } from "./TodayBowCount";
 
 export function BowSummaryCard() {
   const { t } = useTranslation();
-  const { isStreakVisible } = useAtomValue(settingsAtom);
+  const { isStreakVisible } = useAtomValue(userSettingsAtom);
   const streak = useAtomValue(streakAtom);
   const weekStats = useAtomValue(weekStatsAtom);
   const hasEverBowed = useAtomValue(dayStatsAtom).some(hasBows);

@@ -2,14 +2,14 @@ import { useAtomValue } from "jotai";
 import { useTranslation } from "react-i18next";
 
 import { databaseStateAtom } from "../../../atoms/deviceAtoms";
-import { settingsAtom } from "../../../atoms/preferenceAtoms";
+import { userSettingsAtom } from "../../../atoms/preferenceAtoms";
 import { NoticeBanner } from "../../../components/NoticeBanner";
 import { useSaveSettings } from "../../../hooks/useSaveSettings";
 
 export function QuarantineBanner() {
   const { t } = useTranslation();
   const { quarantinedCount } = useAtomValue(databaseStateAtom);
-  const { acknowledgedQuarantineCount } = useAtomValue(settingsAtom);
+  const { acknowledgedQuarantineCount } = useAtomValue(userSettingsAtom);
   const saveSettings = useSaveSettings();
 
   if (quarantinedCount <= acknowledgedQuarantineCount) {

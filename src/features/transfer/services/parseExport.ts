@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { parseJson } from "../../../core/parseJson";
+import { parseValidatedJson } from "../../../core/parseValidatedJson";
 import { EXPORT_FORMAT, EXPORT_VERSION, type ExportData, exportDataSchema } from "./exportFormat";
 
 /** Why a file was refused. `itemNumber` counts from 1 within `section`. */
@@ -29,7 +29,7 @@ export function parseExport(fileText: string): { data: ExportData } | { problem:
   if (text.includes("\uFFFD")) {
     return { problem: { code: "notUtf8" } };
   }
-  const file = parseJson(text, headerSchema);
+  const file = parseValidatedJson(text, headerSchema);
   if (!file) {
     return { problem: { code: text.includes(EXPORT_FORMAT) ? "malformed" : "notExport" } };
   }

@@ -3,7 +3,7 @@ import { watchMessageSchema } from "@hapjang/contracts/watchMessages";
 
 import { combineSubscriptions, createEmitter, type Unsubscribe } from "../../../core/emitter";
 import { createObservable, type Observable } from "../../../core/observable";
-import { parseJson } from "../../../core/parseJson";
+import { parseValidatedJson } from "../../../core/parseValidatedJson";
 import { createPracticeTracker } from "./createPracticeTracker";
 import { encodePhoneMessage } from "./encodePhoneMessage";
 import { type ContextPublisherOptions, startContextPublisher } from "./startContextPublisher";
@@ -50,7 +50,7 @@ export function startWatchSync(options: ContextPublisherOptions & MessageDestina
   }
 
   function handleMessage(text: string) {
-    const message = parseJson(text, watchMessageSchema);
+    const message = parseValidatedJson(text, watchMessageSchema);
     if (!message) {
       reportError("A watch message does not match watchMessageSchema", { length: text.length });
       failure.setState("unreadableMessage");
