@@ -25,7 +25,13 @@ function unwrapParagraphs(text: string): string {
     .trim();
 }
 
-function buildEntry({ name, version, license, directory }: InstalledPackage): LicenceEntry {
+function buildEntry({
+  name,
+  version,
+  license,
+  homepage,
+  directory,
+}: InstalledPackage): LicenceEntry {
   if (!license) {
     throw new Error(`${name} ${version} has no "license" field in its package.json`);
   }
@@ -41,7 +47,7 @@ function buildEntry({ name, version, license, directory }: InstalledPackage): Li
     version,
     licenceId: font ? "OFL-1.1" : license,
     text: unwrapParagraphs(texts.join("\n\n")),
-    packageUrl: `https://www.npmjs.com/package/${name}`,
+    homepageUrl: homepage,
   };
 }
 

@@ -13,6 +13,7 @@ const manifestSchema = z.object({
   version: z.string().default(""),
   private: z.boolean().default(false),
   license: z.string().optional(),
+  homepage: z.string().optional(),
   dependencies: z.record(z.string(), z.string()).default({}),
 });
 

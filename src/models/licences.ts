@@ -6,7 +6,7 @@ export interface LicenceEntry {
   licenceId: string;
   /** Empty when the package is published without a licence file. */
   text: string;
-  packageUrl: string;
+  homepageUrl?: string;
 }
 
 export interface LicenceCatalog {

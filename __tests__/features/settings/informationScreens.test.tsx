@@ -35,13 +35,13 @@ test("Licences shows the full licence of a font", async () => {
   expect(screen.getByText(/SIL OPEN FONT LICENSE/)).toBeOnTheScreen();
 });
 
-test("a licence links to its package", async () => {
+test("a licence links to its home page", async () => {
   jest.mocked(Linking.openURL).mockResolvedValueOnce(undefined);
   await openSettings("Licences", "Pretendard");
 
   await pressButton("Open its web page");
 
-  expect(Linking.openURL).toHaveBeenLastCalledWith("https://www.npmjs.com/package/pretendard");
+  expect(Linking.openURL).toHaveBeenLastCalledWith(require("pretendard/package.json").homepage);
 });
 
 // A failure here means that the texts under settings.privacy must change too.

@@ -18,6 +18,7 @@ export function LicenceDetailScreen({ route }: ScreenProps<"LicenceDetail">) {
   if (!entry) {
     throw new Error(`packageName "${packageName}" is not in licences.json`);
   }
+  const { homepageUrl } = entry;
 
   return (
     <Screen title={t("settings.licences.detailTitle")}>
@@ -26,11 +27,13 @@ export function LicenceDetailScreen({ route }: ScreenProps<"LicenceDetail">) {
           title={entry.name}
           description={`${entry.version} · ${entry.licenceId}`}
           trailing={
-            <AppIconButton
-              icon="open-in-new"
-              accessibilityLabel={t("settings.licences.openPage")}
-              onPress={() => openLink(entry.packageUrl)}
-            />
+            homepageUrl !== undefined && (
+              <AppIconButton
+                icon="open-in-new"
+                accessibilityLabel={t("settings.licences.openPage")}
+                onPress={() => openLink(homepageUrl)}
+              />
+            )
           }
         />
       </ListCard>
