@@ -59,5 +59,7 @@ export const sessionEntrySchema = z.object({
   pendingTargets: z.array(z.enum(SYNC_TARGETS)),
   /** When the backup last accepted `session` from this phone. */
   syncedAt: offsetDateTimeSchema.optional(),
+  /** Marks an imported edit that the exporting phone had backed up, so the backup is no older. */
+  isEditBackedUp: z.literal(true).optional(),
 });
 export type SessionEntry = z.infer<typeof sessionEntrySchema>;

@@ -17,8 +17,14 @@ export interface SessionRepository extends Observable<PracticeRecords> {
   load(): Promise<void>;
   /** Stores a new session. Resolves with `false`, changing nothing, when its id is known. */
   addSession(session: PracticeSession, metrics?: SessionMetrics): Promise<boolean>;
-  /** Stores the sessions whose ids are unknown, and resolves with their number. */
-  importSessions(sessions: PracticeSession[]): Promise<number>;
+  /**
+   * Stores the sessions whose ids are unknown, and resolves with their number. A restore can
+   * change the count of an edited one only if it is in `backedUpEditIds`.
+   */
+  importSessions(
+    sessions: PracticeSession[],
+    backedUpEditIds?: ReadonlySet<string>,
+  ): Promise<number>;
   /** Merges sessions from the backup, and resolves with the number added or changed. */
   restoreSessions(sessions: PracticeSession[]): Promise<number>;
   /** Fires after an import or a restore has changed the records. */

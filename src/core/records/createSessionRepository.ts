@@ -15,6 +15,7 @@ import { memoizeSuccess } from "../storage/memoizeSuccess";
 import { getCurrentDateTime } from "../time/offsetDateTimes";
 import {
   createEntry,
+  createImportedEntry,
   createTombstoneEntry,
   editBowCount,
   markPending,
@@ -101,9 +102,11 @@ export function createSessionRepository(storage: KeyValueStorage, clock: Clock):
         return true;
       }),
 
-    importSessions: (sessions) =>
+    importSessions: (sessions, backedUpEditIds = new Set()) =>
       runExclusive(() => {
-        const entries = sessions.map((session) => createEntry(session, ["backup", "progress"]));
+        const entries = sessions.map((session) =>
+          createImportedEntry(session, backedUpEditIds.has(session.id)),
+        );
         return saveMergedEntries(entries.filter(isNewEntry));
       }),
 

@@ -17,6 +17,26 @@ export function createEntry(
   return { session: practiceSessionSchema.parse(session), pendingTargets: [...pendingTargets] };
 }
 
+export function createImportedEntry(
+  session: PracticeSession,
+  isEditBackedUp: boolean,
+): SessionEntry {
+  const entry = createEntry(session, ["backup", "progress"]);
+  return isEditBackedUp ? { ...entry, isEditBackedUp } : entry;
+}
+
+function isEdited({ session }: SessionEntry): boolean {
+  return session.kind === "bow" && session.source === "edited";
+}
+
+function hasUnsyncedEdit(entry: SessionEntry): boolean {
+  return isEdited(entry) && entry.pendingTargets.includes("backup") && !entry.isEditBackedUp;
+}
+
+export function hasBackedUpEdit(entry: SessionEntry): boolean {
+  return isEdited(entry) && !hasUnsyncedEdit(entry);
+}
+
 export function markPending(entry: SessionEntry, targets: SyncTarget[]): SessionEntry {
   return { ...entry, pendingTargets: union(entry.pendingTargets, targets) };
 }
@@ -33,6 +53,7 @@ export function editBowCount(entry: SessionEntry, count: number): SessionEntry {
   return {
     ...markPending(entry, ["backup", "progress"]),
     session: { ...session, count, source: "edited" },
+    isEditBackedUp: undefined,
   };
 }
 
@@ -64,12 +85,11 @@ export function mergeRestoredSession(
   if (!localEntry) {
     return createEntry(restoredSession, []);
   }
-  const { session, pendingTargets } = localEntry;
+  const { session } = localEntry;
   if (session.kind !== "bow" || restoredSession.kind !== "bow") {
     return null;
   }
-  const hasUnsyncedEdit = session.source === "edited" && pendingTargets.includes("backup");
-  if (session.count === restoredSession.count || hasUnsyncedEdit) {
+  if (session.count === restoredSession.count || hasUnsyncedEdit(localEntry)) {
     return null;
   }
   return { ...localEntry, session: { ...session, count: restoredSession.count } };

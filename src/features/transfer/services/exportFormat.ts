@@ -14,9 +14,13 @@ import { soundMixSchema } from "../../../models/soundMix";
 export const EXPORT_FORMAT = "hapjang-export";
 export const EXPORT_VERSION = 1;
 
+const exportedBowSessionSchema = bowSessionSchema
+  .omit({ calibrationId: true })
+  .extend({ isEditBackedUp: z.boolean().optional() });
+
 /** An allowlist: parsing strips every other field, on export and on import. */
 export const exportDataSchema = z.object({
-  bowSessions: z.array(bowSessionSchema.omit({ calibrationId: true })),
+  bowSessions: z.array(exportedBowSessionSchema),
   meditationSessions: z.array(meditationSessionSchema),
   personalVerses: z.array(personalVerseSchema),
   practiceGoals: z.array(practiceGoalSchema),

@@ -1,6 +1,8 @@
 import type { OffsetDateTime } from "@hapjang/contracts/primitives";
 import { sortBy } from "es-toolkit/array";
 
+import { hasBackedUpEdit } from "../../../core/records/entryChanges";
+import type { SessionRepository } from "../../../core/records/SessionRepository";
 import {
   EXPORT_FORMAT,
   EXPORT_VERSION,
@@ -9,11 +11,22 @@ import {
   type TransferStores,
 } from "./exportFormat";
 
+function listBowSessions(repository: SessionRepository): ExportData["bowSessions"] {
+  const backedUpEdits = repository.listEntries().filter(hasBackedUpEdit);
+  const backedUpEditIds = new Set(backedUpEdits.map(({ session }) => session.id));
+  return repository
+    .getState()
+    .bowSessions.map((session) =>
+      backedUpEditIds.has(session.id) ? { ...session, isEditBackedUp: true } : session,
+    );
+}
+
 /** Serialises the state of `stores`, which must have loaded. */
 export function formatExport(stores: TransferStores, exportedAt: OffsetDateTime): string {
   const verses = [...stores.personalVerseStore.getState()].map(([date, text]) => ({ date, text }));
   const data = exportDataSchema.parse({
-    ...stores.sessionRepository.getState(),
+    bowSessions: listBowSessions(stores.sessionRepository),
+    meditationSessions: stores.sessionRepository.getState().meditationSessions,
     personalVerses: sortBy(verses, ["date"]),
     practiceGoals: stores.practiceGoalStore.getState(),
     settings: stores.settingsStore.getState(),

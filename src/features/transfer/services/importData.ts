@@ -28,7 +28,10 @@ async function importSessions(repository: SessionRepository, data: ExportData) {
     ...data.bowSessions.map((session) => ({ ...session, calibrationId: null })),
     ...data.meditationSessions,
   ];
-  const addedCount = await repository.importSessions(sessions);
+  const backedUpEditIds = data.bowSessions
+    .filter((session) => session.isEditBackedUp)
+    .map(({ id }) => id);
+  const addedCount = await repository.importSessions(sessions, new Set(backedUpEditIds));
   const tombstones = repository.listEntries().filter(({ session }) => session.kind === "tombstone");
   const deletedIds = new Set(tombstones.map(({ session }) => session.id));
   const deletedCount = sessions.filter(({ id }) => deletedIds.has(id)).length;
