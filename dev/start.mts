@@ -1,4 +1,5 @@
 // `npm run dev`: starts the API on a migrated and seeded database, and serves the preview.
+import os from "node:os";
 import path from "node:path";
 
 import { createServer } from "vite";
@@ -8,7 +9,9 @@ import { seedDatabase } from "./server/seedDatabase";
 import { startDevServer } from "./server/startDevServer";
 
 try {
-  const apiServer = await startDevServer({ databaseName: "hapjang_dev" });
+  // A database belongs to the role that created it, so each OS user needs their own.
+  const databaseName = `hapjang_dev_${os.userInfo().username}`;
+  const apiServer = await startDevServer({ databaseName });
   await seedDatabase(apiServer);
   process.env.VITE_API_URL = apiServer.apiUrl;
   process.env.VITE_ISSUER_URL = apiServer.issuerUrl;
