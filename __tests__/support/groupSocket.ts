@@ -1,13 +1,7 @@
-import { setTimeout } from "node:timers/promises";
-
 import { io } from "socket.io-client";
 
 import type { TestServer } from "./testServer";
-
-const POLL_INTERVAL_MS = 10;
-const EVENT_TIMEOUT_MS = 20_000;
-/** Time for an event that must not exist to arrive, after a control event has arrived. */
-const SETTLE_DURATION_MS = 200;
+import { waitUntil } from "./waitUntil";
 
 /** Opens a socket that records its events. It closes when its server stops. */
 export function openSocket(server: TestServer, token: unknown) {
@@ -23,28 +17,26 @@ export function openSocket(server: TestServer, token: unknown) {
     socket.on(name, (payload) => events.push({ name, payload }));
   }
 
-  function getPayloads(name: string) {
+  function listPayloads(name: string) {
     return events.filter((event) => event.name === name).map(({ payload }) => payload);
   }
 
-  return {
-    socket,
-    /** Returns the first matching payload, whether it has arrived or is still to come. */
-    async waitForEvent(name: string, isMatch = (_payload) => true) {
-      const deadlineMs = performance.now() + EVENT_TIMEOUT_MS;
-      while (!getPayloads(name).some(isMatch)) {
-        if (performance.now() > deadlineMs) {
-          throw new Error(`Expected a ${name} event, got ${JSON.stringify(events)}`);
-        }
-        await setTimeout(POLL_INTERVAL_MS);
-      }
-      return getPayloads(name).find(isMatch);
-    },
-    async collectEvents(...names: string[]) {
-      await setTimeout(SETTLE_DURATION_MS);
-      return names.flatMap(getPayloads);
-    },
-  };
+  /** Returns the first matching payload, whether it has arrived or is still to come. */
+  async function waitForEvent(name: string, isMatch = (_payload) => true) {
+    await waitUntil(() => listPayloads(name).some(isMatch)).catch(() => {
+      throw new Error(`Expected a ${name} event, got ${JSON.stringify(events)}`);
+    });
+    return listPayloads(name).find(isMatch);
+  }
+
+  /** A server delivers in order, so no earlier event can follow the sign-out's disconnection. */
+  async function signOutAndListEvents(...names: string[]) {
+    await server.sendRequest("DELETE", "/auth/session", { token });
+    await waitForEvent("disconnect", (reason) => reason === "io server disconnect");
+    return names.flatMap(listPayloads);
+  }
+
+  return { socket, waitForEvent, signOutAndListEvents };
 }
 
 export async function subscribeUser(server: TestServer, { token }: { token: string }) {

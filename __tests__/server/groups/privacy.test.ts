@@ -29,13 +29,13 @@ test("no response or event holds another member's count", async () => {
   await Promise.all(eventNames.map((name) => subscription.waitForEvent(name)));
 
   const values = listLeafValues([
-    await subscription.collectEvents(...eventNames),
     await reader.getGroup(),
     await joinGroup(reader, reader.groupId),
     await reader.postNote(),
     await reader.blockMember(other),
     await reader.sendRequest("GET", "/groups"),
     await reader.sendRequest("GET", "/blocks"),
+    await subscription.signOutAndListEvents(...eventNames),
   ]);
   expect(values).toContain(877);
   expect(values).not.toContain(777);

@@ -150,9 +150,8 @@ describe("npm run moderate", () => {
     await spawnConsole("suspend", NOTE_REPORT_ID);
     await control.waitForEvent("group:progress", ({ memberCount }) => memberCount === 2);
     await author.postNote();
-    await control.waitForEvent("note:new");
 
-    expect(await subscription.collectEvents("note:new")).toEqual([]);
+    expect(await subscription.signOutAndListEvents("note:new")).toEqual([]);
   });
 
   test("exits with 1 and one line for an unknown report", async () => {

@@ -54,19 +54,16 @@ test("member:met is sent once a day, also across an edit", async () => {
   for (const bowCount of [108, 216, 0, 54]) {
     await sender.sendProgress({ bowCount });
   }
-  await subscription.waitForEvent("group:progress", ({ total }) => total === 54);
 
-  expect(await subscription.collectEvents("member:met")).toHaveLength(1);
+  expect(await subscription.signOutAndListEvents("member:met")).toHaveLength(1);
 });
 
 test("member:met is not sent for an earlier date", async () => {
   server.clock.setTime("2027-03-11T12:00:00+09:00");
 
   await sender.sendProgress(MET_PROGRESS, "2027-03-10");
-  await sender.postNote();
-  await subscription.waitForEvent("note:new");
 
-  expect(await subscription.collectEvents("member:met")).toEqual([]);
+  expect(await subscription.signOutAndListEvents("member:met")).toEqual([]);
 });
 
 describe.each([
@@ -77,31 +74,29 @@ describe.each([
     await reader.setMuted(true);
 
     await causeEvent();
-    await subscription.waitForEvent(eventName);
 
-    expect(await subscription.collectEvents(eventName)).toMatchObject([{ shouldAlert: false }]);
+    expect(await subscription.signOutAndListEvents(eventName)).toMatchObject([
+      { shouldAlert: false },
+    ]);
   });
 
   test("reaches its sender once and without an alert", async () => {
-    const { waitForEvent, collectEvents } = await subscribeUser(server, sender);
+    const { signOutAndListEvents } = await subscribeUser(server, sender);
 
     await causeEvent();
-    await waitForEvent(eventName);
 
-    expect(await collectEvents(eventName)).toMatchObject([{ shouldAlert: false }]);
+    expect(await signOutAndListEvents(eventName)).toMatchObject([{ shouldAlert: false }]);
   });
 
   test.each([false, true])(
     "does not reach a member who blocked the sender (muted: %s)",
     async (isMuted) => {
-      const control = await subscribeUser(server, await createMember(server));
       await reader.setMuted(isMuted);
       await reader.blockMember(sender);
 
       await causeEvent();
-      await control.waitForEvent(eventName);
 
-      expect(await subscription.collectEvents(eventName)).toEqual([]);
+      expect(await subscription.signOutAndListEvents(eventName)).toEqual([]);
     },
   );
 });

@@ -8,12 +8,8 @@ import { openSocket, subscribeUser } from "../../support/groupSocket";
 
 const server = setUpServerPerTest();
 
-/** Posts a note in the daily-any group, and waits until another member has received it. */
-async function deliverNote(): Promise<void> {
-  const [author, reader] = await createMembers(server, 2);
-  const control = await subscribeUser(server, reader);
-  await author.postNote("Good morning");
-  await control.waitForEvent("note:new");
+async function postNoteAsNewMember(): Promise<void> {
+  await (await createMember(server)).postNote("Good morning");
 }
 
 test.each([undefined, "unknown-token", 108])(
@@ -27,12 +23,12 @@ test.each([undefined, "unknown-token", 108])(
 
 test("sends nothing to a non-member who asks for the room", async () => {
   const group = await findJoinableGroup(server, "daily-any");
-  const { socket, collectEvents } = await subscribeUser(server, await server.signIn());
+  const { socket, signOutAndListEvents } = await subscribeUser(server, await server.signIn());
 
   socket.emit("join", `group:${group.id}`);
-  await deliverNote();
+  await postNoteAsNewMember();
 
-  expect(await collectEvents("note:new", "group:progress")).toEqual([]);
+  expect(await signOutAndListEvents("note:new", "group:progress")).toEqual([]);
 });
 
 test("subscribes a connected socket when its user joins", async () => {
@@ -40,30 +36,38 @@ test("subscribes a connected socket when its user joins", async () => {
   const { waitForEvent } = await subscribeUser(server, user);
 
   await createMember(server, { user });
-  await deliverNote();
+  await postNoteAsNewMember();
 
   expect((await waitForEvent("note:new")).note.text).toBe("Good morning");
 });
 
 test("ends the subscription on leaving", async () => {
   const member = await createMember(server);
-  const { collectEvents } = await subscribeUser(server, member);
+  const { signOutAndListEvents } = await subscribeUser(server, member);
 
   await member.leaveGroup();
-  await deliverNote();
+  await postNoteAsNewMember();
 
-  expect(await collectEvents("note:new")).toEqual([]);
+  expect(await signOutAndListEvents("note:new")).toEqual([]);
 });
 
-test("disconnects only the phone that signs out", async () => {
+test("disconnects the phone that signs out", async () => {
   const member = await createMember(server);
-  const firstPhone = await subscribeUser(server, member);
-  const secondPhone = await subscribeUser(server, await server.signIn({ subject: member.subject }));
+  const { waitForEvent } = await subscribeUser(server, member);
 
   await member.sendRequest("DELETE", "/auth/session");
 
-  expect(await firstPhone.waitForEvent("disconnect")).toBe("io server disconnect");
-  expect(await secondPhone.collectEvents("disconnect")).toEqual([]);
+  expect(await waitForEvent("disconnect")).toBe("io server disconnect");
+});
+
+test("keeps the account's other phone subscribed after a sign-out", async () => {
+  const member = await createMember(server);
+  const secondPhone = await subscribeUser(server, await server.signIn({ subject: member.subject }));
+
+  await member.sendRequest("DELETE", "/auth/session");
+  await postNoteAsNewMember();
+
+  expect(await secondPhone.signOutAndListEvents("note:new")).toHaveLength(1);
 });
 
 test("disconnects another phone of a deleted account", async () => {

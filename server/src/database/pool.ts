@@ -7,7 +7,11 @@ const CONNECTION_TIMEOUT_MS = 8_000;
 export type Database = Pick<pg.Pool, "query">;
 
 /** Creates a pool that survives lost connections and returns `date` columns as `2027-03-10`. */
-export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+export function createPool(
+  databaseUrl: string | undefined,
+  logger: Logger,
+  options?: pg.PoolConfig,
+): pg.Pool {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.DATE, (date: string) => date);
 
@@ -16,6 +20,7 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     types,
+    ...options,
   });
 
   // An `error` event without a listener ends the process. The pool emits one for an idle client,

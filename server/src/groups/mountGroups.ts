@@ -25,7 +25,7 @@ interface MountedGroups {
 /** Attaches Socket.IO to `httpServer`, starts the inactivity check and returns the routes. */
 export function mountGroups(serverContext: ServerContext, httpServer: http.Server): MountedGroups {
   const { accountEvents, logger } = serverContext;
-  const { socketServer, waitForListener } = createSocketServer(serverContext);
+  const { socketServer, adapterPool } = createSocketServer(serverContext);
   const context = { ...serverContext, socketServer };
   acceptConnections(context, httpServer);
 
@@ -62,9 +62,10 @@ export function mountGroups(serverContext: ServerContext, httpServer: http.Serve
     ],
     async close() {
       clearInterval(inactivityTimer);
-      await waitForListener();
+      await adapterPool.waitForListener();
       await socketServer.close();
       await Promise.all(backgroundTasks);
+      await adapterPool.end();
     },
   };
 }

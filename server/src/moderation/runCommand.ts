@@ -1,5 +1,3 @@
-import { setTimeout } from "node:timers/promises";
-
 import type { GroupContext } from "../groups/groupContext";
 import { createSocketServer } from "../realtime/socketServer";
 import { type ActionName, ACTIONS, applyAction } from "./actions";
@@ -7,7 +5,6 @@ import { formatReport } from "./formatReport";
 import { getReport, listOpenReports } from "./queries";
 
 const REPORT_ID_PATTERN = /^\d{1,9}$/;
-const POOL_POLL_INTERVAL_MS = 10;
 
 export const USAGE = [
   "Usage: npm run moderate [-- ACTION REPORT_ID]",
@@ -28,17 +25,14 @@ async function runAction(
 ): Promise<string> {
   const report = await getReport(context.pool, reportId);
   // It accepts no connections. Its adapter passes the events to the running servers.
-  const { socketServer, waitForListener } = createSocketServer(context);
+  const { socketServer, adapterPool } = createSocketServer(context);
   try {
     const closedIds = await applyAction({ ...context, socketServer }, actionName, report);
     return `Applied ${actionName} to report ${reportId}. Closed: ${closedIds.join(", ") || "none"}.`;
   } finally {
-    await waitForListener();
+    await adapterPool.waitForListener();
     await socketServer.of("/").adapter.close();
-    // Socket.IO returns no promise for an event, and `pool.end` drops the queries still queued.
-    while (context.pool.waitingCount > 0) {
-      await setTimeout(POOL_POLL_INTERVAL_MS);
-    }
+    await adapterPool.end();
   }
 }
 

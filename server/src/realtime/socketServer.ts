@@ -1,26 +1,15 @@
-import { once } from "node:events";
-import { setImmediate } from "node:timers/promises";
-
 import type { ServerToClientEvents } from "@hapjang/contracts/api/groupEvents";
 import { createAdapter } from "@socket.io/postgres-adapter";
 import type { Pool } from "pg";
 import { Server, type Socket } from "socket.io";
 
 import type { ServerContext } from "../context";
+import { type AdapterPool, createAdapterPool } from "./adapterPool";
 
 type ClientToServerEvents = Record<string, never>;
 
 export type SocketServer = Server<ClientToServerEvents, ServerToClientEvents>;
 export type ClientSocket = Socket<ClientToServerEvents, ServerToClientEvents>;
-
-interface SocketServerHandle {
-  socketServer: SocketServer;
-  /**
-   * Await it before closing. @socket.io/postgres-adapter 0.5.0 never releases its connection when
-   * it is closed before its LISTEN has completed, and `pool.end` then waits forever.
-   */
-  waitForListener(): Promise<void>;
-}
 
 /**
  * An instance misses other instances' events and room changes while its listener is down. Closing
@@ -32,43 +21,23 @@ function resubscribeClients(socketServer: SocketServer): void {
   }
 }
 
-/** Its events and room changes reach every instance. It holds one connection of `pool`. */
-export function createSocketServer({
-  pool,
-  logger,
-}: Pick<ServerContext, "pool" | "logger">): SocketServerHandle {
-  let listenCompletion: Promise<unknown> = Promise.resolve();
-
-  // The adapter calls only these two methods, and `connect` only for its listener.
-  const adapterPool: Pick<Pool, "query" | "connect"> = {
-    query: pool.query.bind(pool),
-    connect() {
-      const connection = pool.connect();
-      listenCompletion = connection
-        .then((client) => {
-          // The adapter replaces a lost connection without releasing it, which would exhaust the pool.
-          client.once("end", () => client.release(true));
-          return once(client, "drain");
-        })
-        .then(() => resubscribeClients(socketServer))
-        .catch((error: unknown) => logger.warn({ err: error }, "The event listener will retry"));
-      return connection;
-    },
-  };
-
+/** The events and room changes of `socketServer` reach every instance, in order. */
+export function createSocketServer(context: Pick<ServerContext, "pool" | "logger">): {
+  socketServer: SocketServer;
+  adapterPool: AdapterPool;
+} {
+  const adapterPool = createAdapterPool(context, () => resubscribeClients(socketServer));
   const socketServer: SocketServer = new Server({
     serveClient: false,
-    adapter: createAdapter(adapterPool as Pool, {
-      errorHandler: (error) => logger.error({ err: error }, "The Socket.IO adapter failed"),
+    adapter: createAdapter(adapterPool as unknown as Pool, {
+      errorHandler: (error) => context.logger.error({ err: error }, "The Socket.IO adapter failed"),
     }),
   });
 
-  return {
-    socketServer,
-    async waitForListener() {
-      await listenCompletion;
-      // Lets the adapter's own continuation store the connection.
-      await setImmediate();
-    },
-  };
+  // A socket that connected during the first LISTEN would be closed again when that completes.
+  socketServer.use(async (_socket, next) => {
+    await adapterPool.waitForListener();
+    next();
+  });
+  return { socketServer, adapterPool };
 }
