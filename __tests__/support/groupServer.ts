@@ -23,6 +23,11 @@ export function startSecondInstance({ databaseName, clock }: TestServer): Promis
   return startTestServer({ databaseName, clock });
 }
 
+/** An instance runs each periodic task when it starts, and finishes them before it stops. */
+export async function runPeriodicTasks(server: TestServer): Promise<void> {
+  await (await startSecondInstance(server)).stop();
+}
+
 /** `series` is a badge key, `daily-any` or `silent`. */
 export async function findJoinableGroup(server: TestServer, series: string) {
   const { body } = await server.sendRequest("GET", "/groups");

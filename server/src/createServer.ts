@@ -18,6 +18,7 @@ import { HttpError } from "./http/HttpError";
 import { createRateLimiter, DEFAULT_REQUESTS_PER_MINUTE, MAX_BODY_BYTES } from "./http/limits";
 import { createRequestLogger } from "./http/requestLogger";
 import { createApiRouter } from "./http/route";
+import { createTaskRunner } from "./taskRunner";
 import { createUsageRoutes } from "./usage/routes";
 
 interface ServerOptions extends Omit<ServerContext, "accountEvents"> {
@@ -70,13 +71,14 @@ export function createServer({
   });
   app.use(createErrorHandler(context.logger, sendJsonError));
 
-  const maintenanceTimer = setInterval(() => runMaintenance(context), MAINTENANCE_INTERVAL_MS);
+  const tasks = createTaskRunner(context.logger);
+  tasks.repeatTask("runMaintenance", MAINTENANCE_INTERVAL_MS, () => runMaintenance(context));
 
   return {
     httpServer,
     async close() {
-      clearInterval(maintenanceTimer);
       await groups.close();
+      await tasks.stop();
     },
   };
 }

@@ -1,8 +1,7 @@
 import { addDays } from "date-fns/addDays";
 
-import { runMaintenance } from "../../../server/src/auth/maintenance";
-import { createLogger } from "../../../server/src/createLogger";
 import { findTablesContaining } from "../../support/findTablesContaining";
+import { runPeriodicTasks } from "../../support/groupServer";
 import { startTestServer, type TestServer } from "../../support/testServer";
 
 let server: TestServer;
@@ -73,7 +72,7 @@ test("deletes only the expired sessions during maintenance", async () => {
   advanceDays(181);
   const { uid } = await server.signIn();
 
-  await runMaintenance({ ...server, logger: createLogger("error") });
+  await runPeriodicTasks(server);
 
   expect((await server.pool.query("SELECT uid FROM auth_sessions")).rows).toEqual([{ uid }]);
 });

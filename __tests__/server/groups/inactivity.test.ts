@@ -2,16 +2,15 @@ import {
   createMember,
   createMembers,
   joinGroup,
+  runPeriodicTasks,
   setUpServerPerTest,
-  startSecondInstance,
 } from "../../support/groupServer";
 
 const server = setUpServerPerTest();
 
-/** An instance checks for inactive members when it starts, and finishes that before it stops. */
 async function runInactivityCheck(time: string): Promise<void> {
   server.clock.setTime(time);
-  await (await startSecondInstance(server)).stop();
+  await runPeriodicTasks(server);
 }
 
 test("keeps a member until 21 whole days without practice have ended", async () => {

@@ -1,5 +1,5 @@
 import { seedGroups } from "../../../dev/server/groups/seedGroups";
-import { createMember, setUpServerPerTest, startSecondInstance } from "../../support/groupServer";
+import { createMember, runPeriodicTasks, setUpServerPerTest } from "../../support/groupServer";
 import { subscribeUser } from "../../support/groupSocket";
 
 const server = setUpServerPerTest();
@@ -24,7 +24,7 @@ test.each(["2027-03-10T03:00:00Z", "2027-03-11T03:00:00Z", "2027-06-01T03:00:00Z
   "has the same members, with progress and notes, when seeded again at %s",
   async (time) => {
     server.clock.setTime(time);
-    await (await startSecondInstance(server)).stop();
+    await runPeriodicTasks(server);
 
     await seedGroups(server);
 

@@ -7,12 +7,8 @@ export const MAINTENANCE_INTERVAL_MS = 60 * 60 * 1000;
 
 /** Deletes expired secrets and retries revocations. Safe to run on several instances at once. */
 export async function runMaintenance(context: ServerContext): Promise<void> {
-  const { pool, clock, logger } = context;
-  try {
-    await deleteExpiredNonces(pool, clock.now());
-    await deleteExpiredAuthSessions(pool, clock.now());
-    await retryRevocations(context);
-  } catch (error) {
-    logger.error({ err: error }, "Maintenance failed");
-  }
+  const now = context.clock.now();
+  await deleteExpiredNonces(context.pool, now);
+  await deleteExpiredAuthSessions(context.pool, now);
+  await retryRevocations(context);
 }

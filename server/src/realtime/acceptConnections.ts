@@ -44,6 +44,7 @@ async function joinGroupRooms(context: GroupContext, socket: ClientSocket): Prom
     const groupIds = await listGroupIds(client, session.uid);
     await socket.join(groupIds.map(getGroupRoom));
   });
+  socket.data.sessionId = session.id;
   socket.emit("subscribed");
 }
 

@@ -6,10 +6,15 @@ import { Server, type Socket } from "socket.io";
 import type { ServerContext } from "../context";
 import { type AdapterPool, createAdapterPool } from "./adapterPool";
 
-type ClientToServerEvents = Record<string, never>;
+type NoEvents = Record<string, never>;
 
-export type SocketServer = Server<ClientToServerEvents, ServerToClientEvents>;
-export type ClientSocket = Socket<ClientToServerEvents, ServerToClientEvents>;
+interface SocketData {
+  /** Set once the socket is in its rooms. */
+  sessionId?: string;
+}
+
+export type SocketServer = Server<NoEvents, ServerToClientEvents, NoEvents, SocketData>;
+export type ClientSocket = Socket<NoEvents, ServerToClientEvents, NoEvents, SocketData>;
 
 /**
  * An instance misses other instances' events and room changes while its listener is down. Closing
