@@ -3,7 +3,8 @@ import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { readFileSync } from "node:fs";
 import { createInterface } from "node:readline";
-import { setTimeout } from "node:timers/promises";
+
+import { range } from "es-toolkit";
 
 import { dropDatabase, ensureDatabase } from "../../dev/server/localDatabase";
 import { lockAccount, upsertAccount } from "../../server/src/account/queries";
@@ -14,14 +15,18 @@ import { createPool } from "../../server/src/database/pool";
 import { runTransaction } from "../../server/src/database/transaction";
 import { buildBackupRows } from "../support/backupRows";
 import { startDatabaseProxy } from "../support/databaseProxy";
+import { openSocket } from "../support/groupSocket";
+import { waitUntil } from "../support/waitUntil";
 
 const DATABASE_NAME = `hapjang_test_${randomUUID().replaceAll("-", "")}`;
+const REQUESTS_PER_MINUTE = 10;
 const SETTINGS = {
   HOST: "127.0.0.1",
   PORT: "0",
   PUBLIC_URL: "http://127.0.0.1",
   GOOGLE_WEB_CLIENT_ID: "web",
   GOOGLE_APP_CLIENT_IDS: "app",
+  REQUESTS_PER_MINUTE: String(REQUESTS_PER_MINUTE),
 };
 
 let databaseUrl: string;
@@ -81,11 +86,9 @@ describe("the running process", () => {
     return entry.msg === message ? entry : waitForLogEntry(message);
   }
 
-  async function waitForBlockedQuery() {
+  function waitForBlockedQuery() {
     const sql = "SELECT FROM pg_stat_activity WHERE datname = $1 AND wait_event_type = 'Lock'";
-    while ((await pool.query(sql, [DATABASE_NAME])).rowCount === 0) {
-      await setTimeout(10);
-    }
+    return waitUntil(async () => (await pool.query(sql, [DATABASE_NAME])).rowCount > 0);
   }
 
   async function uploadRows(sessions: unknown[]) {
@@ -144,6 +147,18 @@ describe("the running process", () => {
     proxy.stop();
 
     expect((await fetch(`${apiUrl}/health`)).status).toBe(503);
+  });
+
+  test("limits sockets by the client address that the proxy forwards", async () => {
+    async function getRefusal(address: string) {
+      const options = { extraHeaders: { "X-Forwarded-For": address } };
+      const { waitForEvent } = openSocket({ apiUrl }, "unknown-token", options);
+      return (await waitForEvent("connect_error")).message;
+    }
+    await Promise.all(range(REQUESTS_PER_MINUTE).map(() => getRefusal("192.0.2.1")));
+
+    expect(await getRefusal("192.0.2.1")).toBe("websocket error");
+    expect(await getRefusal("192.0.2.2")).toBe("unauthenticated");
   });
 
   test("finishes a request in progress on SIGTERM and exits with 0", async () => {

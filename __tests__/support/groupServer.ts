@@ -9,10 +9,10 @@ export const BADGE_EARNED_AT = "2027-03-01T05:00:00+09:00";
 export const MET_PROGRESS = { bowCount: 108, targetMet: true };
 
 /** Returns an object that is a server with an empty database during each test of the file. */
-export function setUpServerPerTest(): TestServer {
+export function setUpServerPerTest(options = {}): TestServer {
   const server = {} as TestServer;
   beforeEach(async () => {
-    Object.assign(server, await startTestServer());
+    Object.assign(server, await startTestServer(options));
   });
   afterEach(() => server.stop());
   return server;

@@ -4,12 +4,13 @@ import type { TestServer } from "./testServer";
 import { waitUntil } from "./waitUntil";
 
 /** Opens a socket that records its events. It closes when its server stops. */
-export function openSocket(server: TestServer, token: unknown) {
+export function openSocket(server: TestServer, token: unknown, options = {}) {
   const socket = io(server.apiUrl, {
     transports: ["websocket"],
     auth: { token },
     forceNew: true,
     reconnection: false,
+    ...options,
   });
   const events: { name: string; payload }[] = [];
   socket.onAny((name, payload) => events.push({ name, payload }));

@@ -15,7 +15,12 @@ import { mountGroups } from "./groups/mountGroups";
 import { createHealthRoutes } from "./health/routes";
 import { createErrorHandler, sendJsonError } from "./http/errorHandler";
 import { HttpError } from "./http/HttpError";
-import { createRateLimiter, DEFAULT_REQUESTS_PER_MINUTE, MAX_BODY_BYTES } from "./http/limits";
+import {
+  createRateLimiter,
+  createUpgradeLimiter,
+  DEFAULT_REQUESTS_PER_MINUTE,
+  MAX_BODY_BYTES,
+} from "./http/limits";
 import { createRequestLogger } from "./http/requestLogger";
 import { createApiRouter } from "./http/route";
 import { createTaskRunner } from "./taskRunner";
@@ -42,7 +47,8 @@ export function createServer({
   const context = { ...dependencies, accountEvents: new EventEmitter<AccountEventMap>() };
   const app = express();
   const httpServer = http.createServer(app);
-  const groups = mountGroups(context, httpServer);
+  const rateLimiter = createRateLimiter(requestsPerMinute);
+  const groups = mountGroups(context, httpServer, createUpgradeLimiter(app, rateLimiter));
 
   app.set("trust proxy", trustedProxyCount);
   app.set("etag", false);
@@ -52,7 +58,7 @@ export function createServer({
     response.setHeader("Cache-Control", "no-store");
     next();
   });
-  app.use(createRateLimiter(requestsPerMinute));
+  app.use(rateLimiter);
   app.use(express.json({ limit: MAX_BODY_BYTES }));
   app.use(
     createApiRouter(context, [

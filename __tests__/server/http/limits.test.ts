@@ -1,18 +1,19 @@
-import { startTestServer, type TestServer } from "../../support/testServer";
+import { setUpFakeIntervals } from "../../support/fakeIntervals";
+import { setUpServerPerTest } from "../../support/groupServer";
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer({ requestsPerMinute: 2 });
+setUpFakeIntervals();
+const server = setUpServerPerTest({ requestsPerMinute: 2 });
+
+beforeEach(async () => {
   await server.createNonce();
   await server.createNonce();
 });
-afterAll(() => server.stop());
 
 test("answers 429 with Retry-After past the rate limit", async () => {
   const response = await fetch(`${server.apiUrl}/auth/nonce`, { method: "POST" });
 
   expect(response.status).toBe(429);
-  expect(Number(response.headers.get("Retry-After"))).toBeGreaterThan(0);
+  expect(response.headers.get("Retry-After")).toBe("60");
   expect((await response.json()).error.code).toBe("rate_limited");
 });
 

@@ -1,5 +1,7 @@
 import type http from "node:http";
 
+import type { RequestHandler } from "express";
+
 import { createBadgeRoutes } from "../badges/routes";
 import { createBlockRoutes } from "../blocks/routes";
 import type { ServerContext } from "../context";
@@ -8,6 +10,7 @@ import { createNoteRoutes } from "../notes/routes";
 import { createProgressRoutes } from "../progress/routes";
 import { acceptConnections } from "../realtime/acceptConnections";
 import { closeStaleSockets } from "../realtime/closeStaleSockets";
+import { limitConnections } from "../realtime/limitConnections";
 import { publishRemoval } from "../realtime/publishEvents";
 import { getAccountRoom, getSessionRoom } from "../realtime/rooms";
 import { createSocketServer } from "../realtime/socketServer";
@@ -26,11 +29,16 @@ interface MountedGroups {
 }
 
 /** Attaches Socket.IO to `httpServer`, starts the periodic tasks and returns the routes. */
-export function mountGroups(serverContext: ServerContext, httpServer: http.Server): MountedGroups {
+export function mountGroups(
+  serverContext: ServerContext,
+  httpServer: http.Server,
+  upgradeLimiter: RequestHandler,
+): MountedGroups {
   const { accountEvents, logger } = serverContext;
   const { socketServer, adapterPool } = createSocketServer(serverContext);
   const context = { ...serverContext, socketServer };
   acceptConnections(context, httpServer);
+  limitConnections(context, upgradeLimiter);
 
   const tasks = createTaskRunner(logger);
   tasks.repeatTask("removeInactiveMembers", INACTIVITY_CHECK_INTERVAL_MS, () =>

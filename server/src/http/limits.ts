@@ -1,5 +1,5 @@
 import { getHealthEndpoint } from "@hapjang/contracts/api/health";
-import type { RequestHandler } from "express";
+import type { Express, RequestHandler } from "express";
 import { rateLimit } from "express-rate-limit";
 
 import { HttpError } from "./HttpError";
@@ -19,4 +19,13 @@ export function createRateLimiter(requestsPerMinute: number): RequestHandler {
     handler: (_request, _response, next) =>
       next(new HttpError("rate_limited", `The limit is ${requestsPerMinute} requests a minute`)),
   });
+}
+
+/**
+ * Applies `rateLimiter` to WebSocket upgrades, which bypass `app`. Its request prototype gives them
+ * the `ip` that "trust proxy" selects.
+ */
+export function createUpgradeLimiter(app: Express, rateLimiter: RequestHandler): RequestHandler {
+  return (request, response, next) =>
+    rateLimiter(Object.setPrototypeOf(request, app.request), response, next);
 }

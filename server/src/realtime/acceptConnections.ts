@@ -12,6 +12,8 @@ import type { ClientSocket } from "./socketServer";
 
 /** The client sends only its handshake. */
 const MAX_CLIENT_MESSAGE_BYTES = 1024;
+/** On one instance. A phone has one socket, and those it has lost close within 45 s. */
+const MAX_SOCKETS_PER_SESSION = 10;
 
 /** Returns the reason to refuse the handshake, or `null` to accept it. */
 async function checkHandshake(
@@ -23,7 +25,12 @@ async function checkHandshake(
     if (!session) {
       return "unauthenticated";
     }
-    await socket.join([getSessionRoom(session.id), getAccountRoom(session.uid)]);
+    const sessionRoom = getSessionRoom(session.id);
+    const socketCount = socket.nsp.adapter.rooms.get(sessionRoom)?.size ?? 0;
+    if (socketCount >= MAX_SOCKETS_PER_SESSION) {
+      return "rate_limited";
+    }
+    await socket.join([sessionRoom, getAccountRoom(session.uid)]);
     return null;
   } catch (error) {
     context.logger.error({ err: error }, "Authenticating a socket failed");
