@@ -9,7 +9,7 @@ import { range } from "es-toolkit";
 import { dropDatabase, ensureDatabase } from "../../dev/server/localDatabase";
 import { lockAccount, upsertAccount } from "../../server/src/account/queries";
 import { createAuthSession } from "../../server/src/auth/authSessions";
-import { countBackupRows } from "../../server/src/backup/queries";
+import { listBackupRows } from "../../server/src/backup/queries";
 import { createLogger } from "../../server/src/createLogger";
 import { createPool } from "../../server/src/database/pool";
 import { runTransaction } from "../../server/src/database/transaction";
@@ -138,7 +138,7 @@ describe("the running process", () => {
       const statusAfterRestart = await uploadRows(interruptedBatch);
 
       expect([...statusesDuringOutage, statusAfterRestart]).toEqual([503, 503, 204]);
-      expect(await countBackupRows(pool, uid)).toBe(1000);
+      expect(await listBackupRows(pool, uid, { limit: 2000 })).toHaveLength(1000);
       expect(serverProcess.exitCode).toBeNull();
     },
   );

@@ -1,6 +1,8 @@
 import { randomUUID } from "node:crypto";
 
-import type { BackupRow } from "@hapjang/contracts/api/backup";
+import { type BackupRow, MAX_BACKUP_ROW_COUNT } from "@hapjang/contracts/api/backup";
+
+import type { TestServer } from "./testServer";
 
 export function buildBackupRow(overrides: Partial<BackupRow> = {}): BackupRow {
   return {
@@ -16,4 +18,12 @@ export function buildBackupRow(overrides: Partial<BackupRow> = {}): BackupRow {
 
 export function buildBackupRows(rowCount: number): BackupRow[] {
   return Array.from({ length: rowCount }, () => buildBackupRow());
+}
+
+/** Raises the account's stored row count, so that its backup has room for `freeRowCount` rows. */
+export async function fillBackup({ pool }: TestServer, subject: string, freeRowCount = 0) {
+  await pool.query("UPDATE accounts SET backup_row_count = $2 WHERE subject = $1", [
+    subject,
+    MAX_BACKUP_ROW_COUNT - freeRowCount,
+  ]);
 }

@@ -139,6 +139,15 @@ describe("backup", () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
+  test("says that new records stay on this phone when it is full", async () => {
+    responses["PUT /backup/sessions"] = [409, { error: { code: "backup_full", message: "" } }];
+
+    await openAndSignIn();
+
+    expect(await screen.findByText(/Your backup is full/)).toBeOnTheScreen();
+    expect(screen.getByText("1 record, 2 badges only on this phone")).toBeOnTheScreen();
+  });
+
   test("turns off only after a confirmation", async () => {
     await openAndSignIn();
     fireEvent(screen.getByRole("switch", { name: "Back up my records" }), "valueChange", false);

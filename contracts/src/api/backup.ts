@@ -7,6 +7,8 @@ import { accountSchema } from "./account";
 import { defineEndpoint } from "./endpoint";
 import { storableDateSchema } from "./fields";
 
+/** For each account: more than five sessions a day for 100 years. */
+export const MAX_BACKUP_ROW_COUNT = 200_000;
 export const MAX_BACKUP_BATCH_SIZE = 500;
 export const RESTORE_PAGE_SIZE = 1000;
 /** A session ends after an hour without a bow, so none lasts longer than an hour for each bow. */

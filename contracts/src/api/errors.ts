@@ -13,6 +13,7 @@ export const STATUS_BY_ERROR_CODE = {
   notes_disabled: 403,
   not_found: 404,
   already_in_series: 409,
+  backup_full: 409,
   backup_off: 409,
   group_full: 409,
   nickname_required: 409,

@@ -1,3 +1,4 @@
+/** Whoever adds or deletes rows locks the account first, because a trigger updates its count. */
 import type { BackupRow } from "@hapjang/contracts/api/backup";
 
 import type { Database } from "../database/pool";
@@ -35,9 +36,9 @@ export async function listBackupRows(
   return rows;
 }
 
-export async function countBackupRows(database: Database, uid: string): Promise<number> {
+export async function getBackupRowCount(database: Database, uid: string): Promise<number> {
   const { rows } = await database.query<{ rowCount: number }>(
-    `SELECT count(*)::integer AS "rowCount" FROM backup_sessions WHERE uid = $1`,
+    `SELECT backup_row_count AS "rowCount" FROM accounts WHERE uid = $1`,
     [uid],
   );
   return rows[0]?.rowCount ?? 0;

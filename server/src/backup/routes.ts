@@ -3,6 +3,7 @@ import {
   deleteBackupSessionEndpoint,
   getBackupSummaryEndpoint,
   listBackupSessionsEndpoint,
+  MAX_BACKUP_ROW_COUNT,
   RESTORE_PAGE_SIZE,
   uploadSessionsEndpoint,
 } from "@hapjang/contracts/api/backup";
@@ -13,9 +14,9 @@ import { runTransaction } from "../database/transaction";
 import { HttpError } from "../http/HttpError";
 import { defineRoute, type Route } from "../http/route";
 import {
-  countBackupRows,
   deleteBackup,
   deleteBackupRow,
+  getBackupRowCount,
   listBackupRows,
   upsertBackupRows,
 } from "./queries";
@@ -23,7 +24,7 @@ import {
 export function createBackupRoutes({ pool }: ServerContext): Route[] {
   return [
     defineRoute(getBackupSummaryEndpoint, async ({ session }) => ({
-      sessionCount: await countBackupRows(pool, session.uid),
+      sessionCount: await getBackupRowCount(pool, session.uid),
     })),
 
     defineRoute(uploadSessionsEndpoint, ({ session, body }) =>
@@ -33,6 +34,13 @@ export function createBackupRoutes({ pool }: ServerContext): Route[] {
           throw new HttpError("backup_off", "Backup is turned off for this account");
         }
         await upsertBackupRows(client, session.uid, body.sessions);
+        const rowCount = await getBackupRowCount(client, session.uid);
+        if (rowCount > MAX_BACKUP_ROW_COUNT) {
+          throw new HttpError(
+            "backup_full",
+            `A backup holds at most ${MAX_BACKUP_ROW_COUNT} rows, and body.sessions would make ${rowCount}`,
+          );
+        }
       }),
     ),
 
@@ -43,7 +51,10 @@ export function createBackupRoutes({ pool }: ServerContext): Route[] {
     }),
 
     defineRoute(deleteBackupSessionEndpoint, ({ session, params }) =>
-      deleteBackupRow(pool, session.uid, params.id),
+      runTransaction(pool, async (client) => {
+        await lockAccount(client, session.uid);
+        await deleteBackupRow(client, session.uid, params.id);
+      }),
     ),
 
     defineRoute(deleteBackupEndpoint, ({ session }) =>

@@ -39,6 +39,9 @@ export function AccountNotice() {
       />
     );
   }
+  if (account.backupOn && uploadStatus === "full") {
+    return <NoticeBanner icon="cloud-alert-outline" message={t("account.backup.full")} />;
+  }
   return (
     account.isSuspended && (
       <NoticeBanner icon="account-cancel-outline" message={t("account.suspended")} />

@@ -35,6 +35,9 @@ export function BackupSection({ isBackupOn }: { isBackupOn: boolean }) {
     if (uploadStatus === "running") {
       return t("account.backup.running");
     }
+    if (uploadStatus === "full") {
+      return t("account.backup.noRoom");
+    }
     if (!link?.lastBackupAt) {
       return t("account.backup.automatic");
     }

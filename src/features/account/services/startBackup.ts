@@ -13,7 +13,10 @@ import type { LocalDatabase } from "../../../core/storage/localDatabase";
 import { getCurrentDateTime } from "../../../core/time/offsetDateTimes";
 import type { SessionEntry } from "../../../models/records";
 import { type BackupLink, backupLinkDefinition } from "./backupLink";
-import { type DownloadProgress, downloadSessions, uploadEntries } from "./backupTransfer";
+import { type DownloadProgress, downloadSessions } from "./downloadSessions";
+import { uploadEntries } from "./uploadEntries";
+
+type SyncStatus = ReturnType<SyncRunner["getState"]>;
 
 type RestoreState =
   | { status: "idle" | "failed" }
@@ -22,7 +25,8 @@ type RestoreState =
 
 interface BackupState {
   link: BackupLink | null;
-  uploadStatus: ReturnType<SyncRunner["getState"]>;
+  /** `full` replaces `failed` when the server had no room for a session. */
+  uploadStatus: SyncStatus | "full";
   restore: RestoreState;
 }
 
@@ -58,6 +62,8 @@ export function startBackup(options: BackupOptions): BackupService {
   /** Without it, a restore could apply a count that it downloaded before an edit was uploaded. */
   const transferMutex = new Mutex();
   const syncMutex = new Mutex();
+  /** Whether the latest run found the backup full. */
+  let isBackupFull = false;
 
   const uploader = startSyncRunner({
     sessionRepository,
@@ -74,6 +80,13 @@ export function startBackup(options: BackupOptions): BackupService {
 
   function publishState(changes: Partial<BackupState>) {
     state.setState({ ...state.getState(), ...changes });
+  }
+
+  function publishUploadStatus(status: SyncStatus) {
+    if (status === "running") {
+      isBackupFull = false;
+    }
+    publishState({ uploadStatus: status === "failed" && isBackupFull ? "full" : status });
   }
 
   function isLinkedTo(account: Account): boolean {
@@ -102,11 +115,12 @@ export function startBackup(options: BackupOptions): BackupService {
     try {
       // An upload before the restore could replace a backed-up edit with an older imported copy.
       await restoreIfPending();
-      const sentEntries = await uploadEntries(apiClient, entries, reportError);
-      if (sentEntries.length > 0) {
+      const result = await uploadEntries(apiClient, entries, reportError);
+      isBackupFull ||= result.isBackupFull;
+      if (result.sentEntries.length > 0) {
         await updateLink({ lastBackupAt: getCurrentDateTime(clock) });
       }
-      return sentEntries;
+      return result.sentEntries;
     } catch (error) {
       if (hasErrorCode(error, "backup_off")) {
         await accountSession.refreshAccount();
@@ -186,7 +200,7 @@ export function startBackup(options: BackupOptions): BackupService {
     unlinkBackup: () => syncMutex.runExclusive(() => replaceLink(null)),
     stop: combineSubscriptions(
       link.subscribe((nextLink) => publishState({ link: nextLink })),
-      uploader.subscribe((uploadStatus) => publishState({ uploadStatus })),
+      uploader.subscribe(publishUploadStatus),
       ...[accountSession, options.isForeground, isOnline].map((trigger) =>
         trigger.subscribe(syncBackup),
       ),
