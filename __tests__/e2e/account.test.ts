@@ -1,31 +1,16 @@
 import { omit } from "es-toolkit";
 
 import { buildBowSession } from "../../dev/samples/buildSessions";
-import { startPreview } from "../../scripts/browser/startPreview";
 import { openAccountScreen, signInAs } from "../../scripts/screenshots/steps/account";
-import { createI18n } from "../../src/core/i18n/createI18n";
+import { openTab } from "../../scripts/screenshots/steps/navigation";
+import { setUpPreview } from "../support/setUpPreview";
 
-const START_TIMEOUT_MS = 240_000;
-const { t } = createI18n("en");
-
-let preview;
+const preview = setUpPreview();
 let device;
 
-beforeAll(async () => {
-  preview = await startPreview();
-}, START_TIMEOUT_MS);
-
 beforeEach(async () => {
-  device = { ...(await preview.openDevice({ sample: "week" })), t };
+  device = await preview.openDevice({ sample: "week" });
 });
-
-afterEach(() => device.page.close());
-
-afterAll(() => preview.stop());
-
-function openTab(name: string) {
-  return device.phone.getByRole("tab", { name }).click();
-}
 
 /** Starts on Today, and ends on Badges. */
 async function readPractice() {
@@ -33,7 +18,7 @@ async function readPractice() {
     .getByText(/-day streak$/)
     .first()
     .textContent();
-  await openTab("Badges");
+  await openTab(device, "Badges");
   const earnedBadges = device.phone.getByRole("button", { name: /Mar \d+, 2027$/ });
   await earnedBadges.first().waitFor();
   const records = await device.page.evaluate(() => window.hapjang.sessionRepository.getState());

@@ -1,29 +1,19 @@
-import { startPreview } from "../../scripts/browser/startPreview";
 import { getWatchScreen, pressWatchButtons } from "../../scripts/screenshots/steps/watch";
+import { setUpPreview } from "../support/setUpPreview";
 
-const START_TIMEOUT_MS = 240_000;
-
-let preview;
+const preview = setUpPreview();
 let device;
-
-beforeAll(async () => {
-  preview = await startPreview();
-}, START_TIMEOUT_MS);
 
 beforeEach(async () => {
   device = await preview.openDevice({ sample: "empty" });
 });
-
-afterEach(() => device.page.close());
-
-afterAll(() => preview.stop());
 
 /** Waits until Today's ring has a label that matches `pattern`, and returns the label. */
 function readTodayLabel(pattern = /^Bows today: [1-9]/) {
   return device.phone.getByRole("img", { name: pattern }).getAttribute("aria-label");
 }
 
-function readWatchFigure() {
+function readWatchCount() {
   return getWatchScreen(device).getByRole("heading").textContent();
 }
 
@@ -33,13 +23,13 @@ function waitForEmptyOutbox() {
   );
 }
 
-async function bowThreeTimes() {
+async function countThreeBows() {
   await pressWatchButtons(device, "Bow", "Lower target", "Lower target", "Start", "Join palms");
   await pressWatchButtons(device, "Half bow", "Full bow", "Full bow", "Full bow", "Half bow");
 }
 
 test("shows bows counted from motion on Today", async () => {
-  await bowThreeTimes();
+  await countThreeBows();
 
   await pressWatchButtons(device, "Pause", "Finish");
 
@@ -47,19 +37,19 @@ test("shows bows counted from motion on Today", async () => {
 });
 
 test("still shows the count after a reload", async () => {
-  await bowThreeTimes();
+  await countThreeBows();
   await pressWatchButtons(device, "Pause", "Finish");
   await waitForEmptyOutbox();
 
   await device.page.reload();
 
   expect(await readTodayLabel()).toBe("Bows today: 3 of 21");
-  expect(await readWatchFigure()).toBe("3");
+  expect(await readWatchCount()).toBe("3");
 });
 
 test("delivers a session finished while disconnected once", async () => {
   await pressWatchButtons(device, "Disconnect");
-  await bowThreeTimes();
+  await countThreeBows();
   await pressWatchButtons(device, "Pause", "Finish", "Done");
   const disconnectedLabel = await readTodayLabel(/^Bows today/);
 
@@ -68,11 +58,11 @@ test("delivers a session finished while disconnected once", async () => {
 
   expect(disconnectedLabel).toMatch(/^Bows today: 0 /);
   expect(await readTodayLabel()).toBe("Bows today: 3 of 21");
-  expect(await readWatchFigure()).toBe("3");
+  expect(await readWatchCount()).toBe("3");
 });
 
 test("saves the count of a session whose app was killed", async () => {
-  await bowThreeTimes();
+  await countThreeBows();
 
   await pressWatchButtons(device, "Kill the app", "Open the app", "Save");
 

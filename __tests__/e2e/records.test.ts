@@ -1,31 +1,23 @@
-import { type DeviceOptions, type Preview, startPreview } from "../../scripts/browser/startPreview";
+import { type DeviceOptions } from "../../scripts/browser/startPreview";
 import {
   fillField,
   openTab,
   pressButton,
   selectOption,
-  type TranslatedDevice,
 } from "../../scripts/screenshots/steps/navigation";
-import { createI18n } from "../../src/core/i18n/createI18n";
+import { setUpPreview } from "../support/setUpPreview";
 
-let preview: Preview;
-let device: TranslatedDevice;
-
-beforeAll(async () => {
-  preview = await startPreview();
-});
-afterEach(() => device.page.close());
-afterAll(() => preview.stop());
+const preview = setUpPreview();
 
 async function openHistory(options: DeviceOptions = {}) {
-  const { t } = createI18n(options.locale === "ko-KR" ? "ko" : "en");
-  device = { ...(await preview.openDevice(options)), t };
+  const device = await preview.openDevice(options);
   await openTab(device, "History");
   return device;
 }
 
 test("an edited count is still there after a restart", async () => {
-  const { page, phone } = await openHistory();
+  const device = await openHistory();
+  const { page, phone } = device;
   await pressButton(device, /^84 bows/);
   await pressButton(device, /Tap to type/);
   await fillField(device, "Bows", "50");
@@ -65,7 +57,8 @@ test.each([
 });
 
 test("pressing a bar selects its week", async () => {
-  const { phone } = await openHistory({ sample: "decade" });
+  const device = await openHistory({ sample: "decade" });
+  const { phone } = device;
   await selectOption(device, "Trends");
 
   await phone.getByRole("img", { name: /^Bows\./ }).click({ position: { x: 10, y: 80 } });
@@ -76,7 +69,8 @@ test("pressing a bar selects its week", async () => {
 });
 
 test("scrolling years down a list of ten years keeps few rows mounted", async () => {
-  const { page, phone } = await openHistory({ sample: "decade" });
+  const device = await openHistory({ sample: "decade" });
+  const { page, phone } = device;
   await selectOption(device, "List");
   await phone.getByRole("heading", { name: "Tuesday, March 9" }).hover();
 

@@ -1,4 +1,3 @@
-import { startPreview } from "../../scripts/browser/startPreview";
 import {
   fillField,
   openSettingsPage,
@@ -7,29 +6,20 @@ import {
   selectOption,
 } from "../../scripts/screenshots/steps/navigation";
 import { getWatchScreen, pressWatchButtons } from "../../scripts/screenshots/steps/watch";
-import { createI18n } from "../../src/core/i18n/createI18n";
+import { setUpPreview } from "../support/setUpPreview";
 
-const START_TIMEOUT_MS = 240_000;
 const MIN_LAYER_RMS = 0.005;
 /** Above the level of the default mix, accents included. */
 const MIN_CHIME_RMS = 0.065;
 
-let preview;
+const preview = setUpPreview();
 let device;
 
-beforeAll(async () => {
-  preview = await startPreview();
-}, START_TIMEOUT_MS);
-
 beforeEach(async () => {
-  device = { ...(await preview.openDevice({ sample: "empty" })), t: createI18n("en").t };
+  device = await preview.openDevice({ sample: "empty" });
   await device.page.evaluate(monitorOutputLevel);
   await openTab(device, "Sounds");
 });
-
-afterEach(() => device.page.close());
-
-afterAll(() => preview.stop());
 
 /** Runs in the page, and keeps the highest RMS of Chromium's audio output in `maxOutputRms`. */
 function monitorOutputLevel() {
@@ -48,6 +38,10 @@ function monitorOutputLevel() {
     }
     return connect.call(this, destination);
   };
+}
+
+function readMaxOutputRms() {
+  return device.page.evaluate(() => window.maxOutputRms);
 }
 
 function waitForOutputAbove(minRms: number) {
@@ -73,15 +67,21 @@ test("a dragged slider keeps its value after a restart", async () => {
   expect(await slider.getAttribute("aria-valuenow")).toBe("100");
 });
 
-test("15 minutes on the watch end with a chime on the phone and a full ring", async () => {
+test("a meditation on the watch ends with a chime on the phone", async () => {
   await device.phone.getByLabel("Start chime").getByRole("radio", { name: "Off" }).click();
-  await openTab(device, "Today");
   await pressWatchButtons(device, "Meditate", "Start");
   await waitForOutputAbove(MIN_LAYER_RMS);
-  expect(await device.page.evaluate(() => window.maxOutputRms)).toBeLessThan(MIN_CHIME_RMS);
+  expect(await readMaxOutputRms()).toBeLessThan(MIN_CHIME_RMS);
 
   await pressWatchButtons(device, "Skip to the end");
+
   await waitForOutputAbove(MIN_CHIME_RMS);
+});
+
+test("15 minutes of meditation on the watch fill the ring on Today", async () => {
+  await openTab(device, "Today");
+
+  await pressWatchButtons(device, "Meditate", "Start", "Skip to the end");
 
   await device.phone.getByText("15 of 15 min").waitFor();
   const ring = device.phone.getByLabel("Meditation today");
@@ -108,7 +108,7 @@ test("the watch sounds a bell cue", async () => {
   await fillField(device, "Bows between cues", "2");
   await pressButton(device, "Save");
   await pressWatchButtons(device, "Bow", "Start", "Join palms", "Full bow");
-  expect(await device.page.evaluate(() => window.maxOutputRms)).toBe(0);
+  expect(await readMaxOutputRms()).toBe(0);
 
   await pressWatchButtons(device, "Full bow");
 

@@ -1,26 +1,14 @@
-import { type Preview, startPreview } from "../../scripts/browser/startPreview";
 import {
   fillField,
   openSettingsPage,
   pressButton,
   pressRow,
 } from "../../scripts/screenshots/steps/navigation";
-import { createI18n } from "../../src/core/i18n/createI18n";
+import { setUpPreview } from "../support/setUpPreview";
 
-const START_TIMEOUT_MS = 240_000;
 const VERSE_TEXT = "오늘도 한 배,\nand one more. 🙏";
-const { t } = createI18n("en");
 
-let preview: Preview;
-
-beforeAll(async () => {
-  preview = await startPreview();
-}, START_TIMEOUT_MS);
-afterAll(() => preview.stop());
-
-async function openEmptyDevice() {
-  return { ...(await preview.openDevice({ sample: "empty" })), t };
-}
+const preview = setUpPreview();
 
 async function writeVerse(device) {
   await pressRow(device, "Today’s verse");
@@ -46,11 +34,11 @@ async function importFile(device, path) {
 }
 
 test("a personal verse moves to another phone in an exported file", async () => {
-  const oldDevice = await openEmptyDevice();
+  const oldDevice = await preview.openDevice({ sample: "empty" });
   await writeVerse(oldDevice);
   await oldDevice.page.reload();
   const path = await exportFile(oldDevice);
-  const newDevice = await openEmptyDevice();
+  const newDevice = await preview.openDevice({ sample: "empty" });
 
   await importFile(newDevice, path);
   await newDevice.page.reload();

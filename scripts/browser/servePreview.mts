@@ -30,13 +30,7 @@ try {
   };
   await build(config);
   const previewServer = await preview(config);
-  const { apiUrl, issuerUrl, databaseUrl } = apiServer;
-  process.send?.({
-    previewUrl: previewServer.resolvedUrls?.local[0],
-    apiUrl,
-    issuerUrl,
-    databaseUrl,
-  });
+  process.send?.({ previewUrl: previewServer.resolvedUrls?.local[0], apiUrl: apiServer.apiUrl });
   await parentDisconnected;
   await previewServer.close();
 } finally {

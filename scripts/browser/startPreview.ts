@@ -1,16 +1,15 @@
-import { fork } from "node:child_process";
-import { once } from "node:events";
-
+import type { TFunction } from "i18next";
 import type { BrowserContextOptions, Locator, Page } from "playwright-core";
 
 import type { PreviewOptions } from "../../dev/preview/previewOptions";
+import { createI18n } from "../../src/core/i18n/createI18n";
+import { selectLocale } from "../../src/core/i18n/selectLocale";
+import { forkServer } from "../forkServer";
 import { launchChromium } from "./launchChromium";
 
 interface PreviewUrls {
   previewUrl: string;
   apiUrl: string;
-  issuerUrl: string;
-  databaseUrl: string;
 }
 
 interface StartOptions {
@@ -28,6 +27,8 @@ export interface PreviewDevice {
   phone: Locator;
   /** The dev watch and the dev controls. */
   tools: Locator;
+  /** Translates into the language of the device's locale. */
+  t: TFunction;
   /** The console errors and warnings and the uncaught exceptions so far. */
   consoleProblems: string[];
 }
@@ -50,28 +51,24 @@ export async function startPreview({
   chromiumArguments,
 }: StartOptions = {}) {
   const clockOffsetMs = Date.parse(now) - Date.now();
-  const serverProcess = fork("scripts/browser/servePreview.mts", [mode, String(clockOffsetMs)], {
-    execArgv: ["--import", "tsx"],
-  });
-  const serverExited = once(serverProcess, "exit");
-  const urls = await new Promise<PreviewUrls>((resolve, reject) => {
-    serverProcess.once("message", resolve);
-    serverProcess.once("exit", (code) =>
-      reject(new Error(`servePreview exited with code ${code}`)),
-    );
-  });
-  const browser = await launchChromium(chromiumArguments).catch((error: unknown) => {
-    serverProcess.disconnect();
+  const server = await forkServer<PreviewUrls>("scripts/browser/servePreview.mts", [
+    mode,
+    String(clockOffsetMs),
+  ]);
+  const { previewUrl, apiUrl } = server.readyMessage;
+  const browser = await launchChromium(chromiumArguments).catch(async (error: unknown) => {
+    await server.stop();
     throw error;
   });
 
   async function openDevice({
     sample = "weeks",
     storageFault,
+    locale = "en-US",
     ...contextOptions
   }: DeviceOptions = {}): Promise<PreviewDevice> {
     const page = await browser.newPage({
-      locale: "en-US",
+      locale,
       timezoneId: "Asia/Seoul",
       viewport: { width: 1280, height: 900 },
       ...contextOptions,
@@ -82,21 +79,21 @@ export async function startPreview({
       now: new Date(Date.now() + clockOffsetMs).toISOString(),
       ...(storageFault && { storageFault }),
     });
-    await page.goto(`${urls.previewUrl}?${query}`);
+    await page.goto(`${previewUrl}?${query}`);
     const phone = page.getByTestId("phone");
     await phone.waitFor().catch((cause: unknown) => {
       throw new Error(`The preview did not render:\n${consoleProblems.join("\n")}`, { cause });
     });
-    return { page, phone, tools: page.getByTestId("tools"), consoleProblems };
+    const { t } = createI18n(selectLocale("system", [locale]).language);
+    return { page, phone, tools: page.getByTestId("tools"), t, consoleProblems };
   }
 
   async function stop() {
     await browser.close();
-    serverProcess.disconnect();
-    await serverExited;
+    await server.stop();
   }
 
-  return { ...urls, browser, openDevice, stop };
+  return { previewUrl, apiUrl, browser, openDevice, stop };
 }
 
 export type Preview = Awaited<ReturnType<typeof startPreview>>;

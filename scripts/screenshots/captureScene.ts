@@ -1,9 +1,11 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
-import { createI18n } from "../../src/core/i18n/createI18n";
+import { uniqBy } from "es-toolkit";
+
 import type { Preview } from "../browser/startPreview";
 import { findAccessibilityProblems } from "./findAccessibilityProblems";
 import type { Scene } from "./Scene";
+import { writeContactSheet } from "./writeContactSheet";
 
 const ANIMATION_DURATION_MS = 600;
 const LOCALE_BY_LANGUAGE = { en: "en-US", ko: "ko-KR" };
@@ -26,6 +28,8 @@ const VARIANTS = [
   { colorScheme: "dark", language: "en", width: 320, height: 568 },
   { colorScheme: "light", language: "ko", width: 320, height: 568 },
 ] as const;
+/** A scene with `getTarget` differs only by language. */
+const TARGET_VARIANTS = uniqBy(VARIANTS, ({ language }) => language);
 
 async function captureVariant(preview: Preview, scene: Scene, variant: (typeof VARIANTS)[number]) {
   const { colorScheme, language, width, height } = variant;
@@ -38,8 +42,9 @@ async function captureVariant(preview: Preview, scene: Scene, variant: (typeof V
     ...(!scene.getTarget && { viewport: { width, height: scene.height ?? height } }),
   });
   try {
-    const context = { ...device, preview, language, t: createI18n(language).t };
+    const context = { ...device, preview, language };
     await scene.prepare?.(context);
+    // Removes the hover state of the last clicked element.
     await device.page.mouse.move(0, 0);
     await sleep(ANIMATION_DURATION_MS);
     await device.page.evaluate(() => document.fonts.ready);
@@ -56,18 +61,6 @@ async function captureVariant(preview: Preview, scene: Scene, variant: (typeof V
   }
 }
 
-async function writeContactSheet(preview: Preview, images: Buffer[], outputPath: string) {
-  const page = await preview.browser.newPage({ viewport: { width: 1600, height: 900 } });
-  const imageTags = images.map(
-    (image) => `<img src="data:image/png;base64,${image.toString("base64")}">`,
-  );
-  await page.setContent(
-    `<main style="display: inline-flex; align-items: start; gap: 12px; padding: 12px; background: #888">${imageTags.join("")}</main>`,
-  );
-  await page.locator("main").screenshot({ path: outputPath });
-  await page.close();
-}
-
 /** Writes the variants of `scene` side by side to `outputPath`, and returns the problems found. */
 export async function captureScene(
   preview: Preview,
@@ -75,11 +68,11 @@ export async function captureScene(
   outputPath: string,
 ): Promise<string[]> {
   const captures = [];
-  for (const variant of scene.getTarget ? VARIANTS.slice(0, 2) : VARIANTS) {
+  for (const variant of scene.getTarget ? TARGET_VARIANTS : VARIANTS) {
     captures.push(await captureVariant(preview, scene, variant));
   }
   await writeContactSheet(
-    preview,
+    preview.browser,
     captures.map(({ image }) => image),
     outputPath,
   );

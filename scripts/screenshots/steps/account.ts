@@ -1,19 +1,17 @@
-import type { TFunction } from "i18next";
+import type { SignInProvider } from "@hapjang/contracts/api/account";
 
 import type { PreviewDevice } from "../../browser/startPreview";
+import { openSettingsPage } from "./navigation";
 
-type TranslatedDevice = PreviewDevice & { t: TFunction };
-
-export async function openAccountScreen({ phone, t }: TranslatedDevice) {
-  await phone.getByRole("button", { name: t("common.settings"), exact: true }).click();
-  await phone.getByRole("button").getByText(t("settings.rows.account"), { exact: true }).click();
+export function openAccountScreen(device: PreviewDevice) {
+  return openSettingsPage(device, device.t("settings.rows.account"));
 }
 
 /** Presses a sign-in button of the Account screen and enters `subject` as the test login. */
 export async function signInAs(
-  { page, phone, t }: TranslatedDevice,
+  { page, phone, t }: PreviewDevice,
   subject: string,
-  provider: "apple" | "google" = "google",
+  provider: SignInProvider = "google",
 ) {
   await phone.getByRole("button", { name: t(`account.signIn.${provider}`) }).click();
   const subjectField = page.getByRole("dialog", { name: "Test logins" }).getByRole("textbox");

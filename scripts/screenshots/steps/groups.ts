@@ -1,18 +1,15 @@
 import { randomUUID } from "node:crypto";
 
+import type { PreviewDevice } from "../../browser/startPreview";
 import { signInAs } from "./account";
-import { fillField, openTab, pressButton, type TranslatedDevice } from "./navigation";
+import { fillField, openTab, pressButton } from "./navigation";
 
-export function openGroupsTab(device: TranslatedDevice) {
+export function openGroupsTab(device: PreviewDevice) {
   return openTab(device, "Groups");
 }
 
 /** Starts signed out, signs in as a new account, and ends on the community rules. */
-export async function beginFirstJoin(
-  device: TranslatedDevice,
-  groupName: string,
-  nickname: string,
-) {
+export async function beginFirstJoin(device: PreviewDevice, groupName: string, nickname: string) {
   const { phone, t } = device;
   await openGroupsTab(device);
   await pressButton(device, t("groups.join.actionLabel", { name: groupName }));
@@ -23,11 +20,7 @@ export async function beginFirstJoin(
 }
 
 /** Ends on the group's screen. */
-export async function joinAsNewMember(
-  device: TranslatedDevice,
-  groupName: string,
-  nickname: string,
-) {
+export async function joinAsNewMember(device: PreviewDevice, groupName: string, nickname: string) {
   await beginFirstJoin(device, groupName, nickname);
   await pressButton(device, device.t("groups.join.agree"));
   await device.phone.getByText(device.t("groups.detail.togetherToday")).waitFor();
