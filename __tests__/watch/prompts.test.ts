@@ -95,3 +95,16 @@ test("stops at 3,000 when the review would exceed it", () => {
 
   expect(listSavedBowSessions(watch)).toMatchObject([{ count: 3000 }]);
 });
+
+test("asks the unanswered prompts of a full session in the session that continues it", () => {
+  const watch = createWatch();
+  launchWithSession(watch, { count: 2999 });
+  watch.pressButtons("resume");
+  playClips(watch, "joinPalms", "unclearMotion", "unclearMotion", "fullBow");
+
+  watch.pressButtons("start");
+  playClips(watch, "joinPalms", "fullBow");
+  watch.pressButtons("pause");
+
+  expect(getScreen(watch)).toMatchObject({ name: "promptReview", promptCount: 2, count: 1 });
+});

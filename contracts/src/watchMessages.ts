@@ -27,6 +27,8 @@ export const watchMessageSchema = z.discriminatedUnion("type", [
     heartRateSeries: z.array(z.int().min(0)),
     /** The bows counted in each minute from the start. */
     bowsPerMinute: z.array(z.int().min(0)),
+    /** True when `session` includes prompts that the user confirmed after it had ended. */
+    isAmendment: z.boolean().default(false),
   }),
   queuedMessageSchema.extend({
     type: z.literal("meditationFinished"),

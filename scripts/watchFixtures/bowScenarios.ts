@@ -2,10 +2,11 @@ import {
   launchWithSession,
   playBows,
   playClips,
+  rebootWatch,
   receiveCueRules,
   startCounting,
 } from "../../dev/watch/driverActions";
-import { HOUR_MS, MINUTE_MS } from "../../watch/typescript/clock";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../watch/typescript/clock";
 import type { Scenarios } from "./buildFixtureFiles";
 
 export const BOW_SCENARIOS: Scenarios = {
@@ -111,6 +112,28 @@ export const BOW_SCENARIOS: Scenarios = {
   "prompts-review-at-limit"(watch) {
     launchWithSession(watch, { count: 2999, promptsElapsedMs: [0, 0] });
     watch.pressButtons("yes");
+  },
+  "prompts-carried-over-at-limit"(watch) {
+    launchWithSession(watch, { count: 2999 });
+    watch.pressButtons("resume");
+    playClips(watch, "joinPalms", "unclearMotion", "unclearMotion", "fullBow");
+    watch.pressButtons("start", "pause", "yes", "finish");
+  },
+  "prompts-late-review"(watch) {
+    for (const answer of ["yes", "no"] as const) {
+      startCounting(watch);
+      playClips(watch, "unclearMotion", "fullBow", "unclearMotion");
+      watch.tickAfter(HOUR_MS);
+      watch.pressButtons("back", answer, "done");
+    }
+  },
+  "prompts-late-review-without-bows"(watch) {
+    startCounting(watch);
+    playClips(watch, "unclearMotion", "unclearMotion");
+    watch.tickAfter(HOUR_MS);
+    rebootWatch(watch, DAY_MS, MINUTE_MS);
+    watch.dispatch({ type: "complicationTapped" });
+    watch.pressButtons("yes", "done");
   },
   "cues-priority"(watch) {
     receiveCueRules(watch, [

@@ -23,8 +23,15 @@ import { getActiveProfile } from "./profiles";
 import { recordHeartRate } from "./sessionMetrics";
 import type { WatchState } from "./state";
 
-export function startBowSession(state: WatchState, id: string, clock: ClockReading): WatchState {
-  const session = createBowSession(id, state.target, clock);
+/** `promptCount` is the number of unanswered prompts carried over from a session at the limit. */
+export function startBowSession(
+  state: WatchState,
+  id: string,
+  clock: ClockReading,
+  promptCount = 0,
+): WatchState {
+  const promptsElapsedMs = Array<number>(promptCount).fill(0);
+  const session = { ...createBowSession(id, state.target, clock), promptsElapsedMs };
   return waitForPalms({ ...state, page: { name: "home" } }, session);
 }
 

@@ -88,21 +88,24 @@ export function decrementCount(session: BowSessionState): BowSessionState {
   };
 }
 
+/** Counts every unanswered prompt as a bow. */
+export function confirmPrompts(session: BowSessionState): BowSessionState {
+  return session.promptsElapsedMs.reduce(addBow, { ...session, promptsElapsedMs: [] });
+}
+
 /** Answers the prompt on screen, or during a pause every unanswered prompt. */
 export function answerPrompts(session: BowSessionState, isBow: boolean): BowSessionState {
-  const prompts = session.promptsElapsedMs;
   if (isPaused(session)) {
-    const reviewed: BowSessionState = { ...session, promptsElapsedMs: [] };
-    return isBow ? prompts.reduce(addBow, reviewed) : reviewed;
+    return isBow ? confirmPrompts(session) : { ...session, promptsElapsedMs: [] };
   }
-  const promptElapsedMs = prompts.at(-1);
+  const promptElapsedMs = session.promptsElapsedMs.at(-1);
   if (session.status !== "prompting" || promptElapsedMs === undefined) {
     return session;
   }
   const answered: BowSessionState = {
     ...session,
     status: "counting",
-    promptsElapsedMs: prompts.slice(0, -1),
+    promptsElapsedMs: session.promptsElapsedMs.slice(0, -1),
   };
   return isBow ? addBow(answered, promptElapsedMs) : answered;
 }

@@ -1,11 +1,11 @@
-import { type BowSessionState, getDurationSec, isIdle } from "./bowSession";
+import { type BowSessionState, getDurationSec } from "./bowSession";
 import { type ClockReading, formatOffsetDateTime, SECOND_MS } from "./clock";
 import { createTransition, type Transition } from "./effects";
 import type { QueuedMessage } from "./messageCodec";
 import { enqueueMessage } from "./outbox";
 import { computeMeanHeartRate, truncateHeartRate } from "./sessionMetrics";
 import type { WatchState } from "./state";
-import { addDayShares } from "./today";
+import { setDayShares } from "./today";
 
 type EndReason = "user" | "idle" | "limit";
 
@@ -15,14 +15,19 @@ export interface BowSummary {
   durationSec: number;
   meanHeartRateBpm: number | null;
   endReason: EndReason;
+  unansweredPromptCount: number;
 }
 
-/** Queues `session` for the phone and shows its summary. A session at 0 is discarded. */
+/**
+ * Queues `session` for the phone and shows its summary. A session at 0 is discarded.
+ * `amendmentId` is the `messageId` for a session that had already ended once.
+ */
 export function endBowSession(
   state: WatchState,
   session: BowSessionState,
   endReason: EndReason,
   clock: ClockReading,
+  amendmentId: string | null = null,
 ): Transition {
   const ended: WatchState = { ...state, bowSession: null, detector: null };
   if (session.count === 0) {
@@ -35,31 +40,28 @@ export function endBowSession(
     durationSec: getDurationSec(session),
     meanHeartRateBpm: computeMeanHeartRate(heartRateSeries),
     endReason,
+    unansweredPromptCount: session.promptsElapsedMs.length,
   };
   return enqueueMessage(
     {
       ...ended,
       page: { name: "bowSummary", summary },
-      dayShares: addDayShares(state.dayShares, session),
+      dayShares: setDayShares(state.dayShares, session),
     },
-    createFinishedMessage({ ...session, heartRateSeries }),
+    createFinishedMessage({ ...session, heartRateSeries }, amendmentId),
     clock,
   );
 }
 
-export function endBowSessionIfIdle(state: WatchState, clock: ClockReading): Transition {
-  const session = state.bowSession;
-  return session !== null && isIdle(session, clock)
-    ? endBowSession(state, session, "idle", clock)
-    : createTransition(state);
-}
-
-function createFinishedMessage(session: BowSessionState): QueuedMessage {
+function createFinishedMessage(
+  session: BowSessionState,
+  amendmentId: string | null,
+): QueuedMessage {
   const durationSec = getDurationSec(session);
   const endEpochMs = session.startEpochMs + durationSec * SECOND_MS;
   return {
     type: "bowSessionFinished",
-    messageId: session.id,
+    messageId: amendmentId ?? session.id,
     session: {
       id: session.id,
       startedAt: formatOffsetDateTime(session.startEpochMs, session.utcOffsetMin),
@@ -72,5 +74,6 @@ function createFinishedMessage(session: BowSessionState): QueuedMessage {
     },
     heartRateSeries: session.heartRateSeries,
     bowsPerMinute: session.bowsPerMinute,
+    isAmendment: amendmentId !== null,
   };
 }

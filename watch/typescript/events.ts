@@ -19,7 +19,7 @@ export type WatchButton =
 export type WatchEvent =
   /** The first event of a process. `snapshotText` is null on first use. */
   | { type: "launched"; snapshotText: string | null }
-  /** `newId` is a fresh lower-case UUID, used if the press starts a session or a calibration. */
+  /** `newId` is a fresh lower-case UUID, for the session, profile or amendment that may result. */
   | { type: "buttonPressed"; button: WatchButton; newId: string }
   /** `stepCount` is in detents, positive upward. */
   | { type: "crownTurned"; stepCount: number }

@@ -6,7 +6,6 @@ import type { WatchState } from "./state";
 const RESEND_INTERVAL_MS = 30 * SECOND_MS;
 
 export interface OutboxEntry {
-  /** The id of the session or profile that the message carries. */
   messageId: string;
   text: string;
 }

@@ -31,8 +31,11 @@ export function handlePageButton(
     case "bowSetup":
       return createTransition(handleBowSetupButton(state, button, newId, clock));
     case "bowSummary": {
-      const isContinuing = button === "start" && page.summary.endReason === "limit";
-      return createTransition(isContinuing ? startBowSession(state, newId, clock) : state);
+      const { endReason, unansweredPromptCount } = page.summary;
+      const isContinuing = button === "start" && endReason === "limit";
+      return createTransition(
+        isContinuing ? startBowSession(state, newId, clock, unansweredPromptCount) : state,
+      );
     }
     case "calibrationFailed":
       return createTransition(button === "calibrate" ? startCalibration(state, newId) : state);

@@ -1,10 +1,10 @@
 import { handleBowButton, handleBowMotion, handleHeartRate, waitForPalms } from "./bowFlow";
 import { isPaused } from "./bowSession";
-import { endBowSessionIfIdle } from "./bowSummary";
 import { handleCalibrationMotion, startCalibration } from "./calibrationFlow";
 import type { ClockReading } from "./clock";
 import { chainTransition, createTransition, type Transition, type WatchEffect } from "./effects";
-import type { WatchEvent } from "./events";
+import type { WatchButton, WatchEvent } from "./events";
+import { endBowSessionIfIdle, handleReviewButton } from "./idleFlow";
 import { adjustVolume, completeMeditationIfDue, handleMeditationButton } from "./meditationFlow";
 import type { WatchOrientation } from "./motion/sample";
 import { resendOutboxIfDue } from "./outbox";
@@ -49,12 +49,7 @@ function handleEvent(state: WatchState, event: WatchEvent, clock: ClockReading):
     case "launched":
       return restoreSnapshot(state, event.snapshotText, clock);
     case "buttonPressed":
-      if (state.bowSession !== null) {
-        return handleBowButton(state, state.bowSession, event.button, clock);
-      }
-      return state.meditation !== null
-        ? handleMeditationButton(state, state.meditation, event.button, clock)
-        : handlePageButton(state, event.button, event.newId, clock);
+      return handleButton(state, event.button, event.newId, clock);
     case "crownTurned":
       return state.meditation !== null
         ? adjustVolume(state, state.meditation, event.stepCount, clock)
@@ -76,6 +71,23 @@ function handleEvent(state: WatchState, event: WatchEvent, clock: ClockReading):
     case "ticked":
       return resendOutboxIfDue(state, clock);
   }
+}
+
+function handleButton(
+  state: WatchState,
+  button: WatchButton,
+  newId: string,
+  clock: ClockReading,
+): Transition {
+  if (state.bowSession !== null) {
+    return handleBowButton(state, state.bowSession, button, clock);
+  }
+  if (state.unreviewedSession !== null) {
+    return handleReviewButton(state, state.unreviewedSession, button, newId, clock);
+  }
+  return state.meditation !== null
+    ? handleMeditationButton(state, state.meditation, button, clock)
+    : handlePageButton(state, button, newId, clock);
 }
 
 /** Restarts whatever reads motion, because its palm reference belongs to the old orientation. */

@@ -40,6 +40,7 @@ const storedStateSchema: z.ZodType<StoredState> = z.object({
   dayShares: z.array(dayTotalSchema.extend({ sessionId: z.string() })),
   outbox: z.array(z.object({ messageId: z.string(), text: z.string() })),
   bowSession: bowSessionSchema.nullable(),
+  unreviewedSession: bowSessionSchema.nullable(),
   meditation: startSchema.extend({ plannedMin: z.int(), isPlaying: z.boolean() }).nullable(),
 });
 
@@ -83,6 +84,7 @@ function getStoredState(state: StoredState): StoredState {
     dayShares: state.dayShares,
     outbox: state.outbox,
     bowSession: state.bowSession,
+    unreviewedSession: state.unreviewedSession,
     meditation: state.meditation,
   };
 }

@@ -26,10 +26,12 @@ export interface StoredState {
   dayShares: DayShare[];
   outbox: OutboxEntry[];
   bowSession: BowSessionState | null;
+  /** A session that the idle timeout ended with unanswered prompts, until they are answered. */
+  unreviewedSession: BowSessionState | null;
   meditation: MeditationTimer | null;
 }
 
-/** What the watch shows while `bowSession` and `meditation` are null; otherwise "home". */
+/** What the watch shows while `bowSession`, `unreviewedSession` and `meditation` are null. */
 export type Page =
   | { name: "home" }
   | { name: "bowSetup" }
@@ -64,6 +66,7 @@ export const INITIAL_WATCH_STATE: WatchState = {
   dayShares: [],
   outbox: [],
   bowSession: null,
+  unreviewedSession: null,
   meditation: null,
   page: { name: "home" },
   orientation: { wrist: "left", crownSide: "right" },

@@ -36,10 +36,13 @@ export function computeTodayTotal(state: WatchState, clock: ClockReading): Today
   return { date, bowCount, target: target > 0 ? target : DEFAULT_BOW_TARGET };
 }
 
-/** Appends the shares of `session` and drops those dated before the day preceding its start. */
-export function addDayShares(dayShares: DayShare[], session: BowSessionState): DayShare[] {
+/** Sets the shares of `session` and drops those dated before the day preceding its start. */
+export function setDayShares(dayShares: DayShare[], session: BowSessionState): DayShare[] {
   const oldestDate = formatLocalDate(session.startEpochMs - DAY_MS, session.utcOffsetMin);
-  return [...dayShares.filter((share) => share.date >= oldestDate), ...splitByDay(session)];
+  const otherShares = dayShares.filter(
+    (share) => share.sessionId !== session.id && share.date >= oldestDate,
+  );
+  return [...otherShares, ...splitByDay(session)];
 }
 
 /** Splits a session that ends `MIN_OVERNIGHT_MS` or more after midnight in proportion to time. */

@@ -52,6 +52,9 @@ function getScreen(state: WatchState, clock: ClockReading): WatchScreen {
   if (state.bowSession !== null) {
     return getBowScreen(state.bowSession);
   }
+  if (state.unreviewedSession !== null) {
+    return getReviewScreen(state.unreviewedSession);
+  }
   if (state.meditation !== null) {
     return getMeditationScreen(state, state.meditation, clock);
   }
@@ -74,8 +77,12 @@ function getScreen(state: WatchState, clock: ClockReading): WatchScreen {
 function getBowScreen(session: BowSessionState): WatchScreen {
   const { status, count, target } = session;
   return isReviewingPrompts(session)
-    ? { name: "promptReview", promptCount: session.promptsElapsedMs.length, count, target }
+    ? getReviewScreen(session)
     : { name: "bowSession", status, count, target };
+}
+
+function getReviewScreen({ promptsElapsedMs, count, target }: BowSessionState): WatchScreen {
+  return { name: "promptReview", promptCount: promptsElapsedMs.length, count, target };
 }
 
 function getMeditationScreen(

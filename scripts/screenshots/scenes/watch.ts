@@ -40,6 +40,7 @@ const STEPS_BY_STATE: Record<string, (text: WatchStrings) => Step[]> = {
     "Full bow",
     text.pause,
   ],
+  "prompt-review-idle": (text) => [...countBows(text, 21), "Unclear motion", "Skip an hour"],
   paused: (text) => [...countBows(text, 21), text.pause],
   resumed: (text) => [...countBows(text, 21), text.pause, text.resume],
   recovered: (text) => [...bowToTarget(text, 2412), "Kill the app", "Open the app"],

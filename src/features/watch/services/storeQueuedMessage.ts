@@ -26,7 +26,20 @@ function extractMetrics(message: MessageOfType<"bowSessionFinished">): SessionMe
   return { hrSamples, bowsPerMinute: message.bowsPerMinute };
 }
 
-/** Resolves with the session that `message` added, or `null` for a profile or a redelivery. */
+/** Raises the count of a stored session, unless the user has edited or deleted it. */
+async function applyAmendment(
+  sessionRepository: SessionRepository,
+  { session }: MessageOfType<"bowSessionFinished">,
+) {
+  const storedSession = sessionRepository
+    .getState()
+    .bowSessions.find(({ id }) => id === session.id);
+  if (storedSession?.source === "watch" && storedSession.count < session.count) {
+    await sessionRepository.updateBowCount(session.id, session.count);
+  }
+}
+
+/** Resolves with the session that `message` added, or `null` for a profile or a known session. */
 export async function storeQueuedMessage(
   message: QueuedMessage,
   { sessionRepository, calibrationStore, meditationPlayer }: MessageDestinations,
@@ -37,11 +50,16 @@ export async function storeQueuedMessage(
   }
 
   switch (message.type) {
-    case "bowSessionFinished":
-      return addSession(
+    case "bowSessionFinished": {
+      const newSession = await addSession(
         { ...message.session, kind: "bow", source: "watch" },
         extractMetrics(message),
       );
+      if (message.isAmendment) {
+        await applyAmendment(sessionRepository, message);
+      }
+      return newSession;
+    }
     case "meditationFinished": {
       const mixId = await meditationPlayer.getSelectedMixId();
       return addSession({ ...message.session, kind: "meditation", mixId });

@@ -5,9 +5,10 @@ import app.hapjang.core.motion.DetectorEvent
 import app.hapjang.core.motion.DetectorState
 import app.hapjang.core.motion.MotionSample
 
-internal fun WatchState.startBowSession(id: String, clock: ClockReading): WatchState {
+/** [promptCount] is the number of unanswered prompts carried over from a session at the limit. */
+internal fun WatchState.startBowSession(id: String, clock: ClockReading, promptCount: Int = 0): WatchState {
     val session = BowSessionState(id, clock.epochMs, clock.monotonicMs, clock.utcOffsetMin, target)
-    return copy(page = Page.Home).waitForPalms(session)
+    return copy(page = Page.Home).waitForPalms(session.copy(promptsElapsedMs = List(promptCount) { 0L }))
 }
 
 /** Starts a new detector, because the watch may have moved since the last palm reference. */

@@ -81,12 +81,13 @@ internal data class BowSessionState(
         )
     }
 
+    /** Counts every unanswered prompt as a bow. */
+    fun confirmPrompts(): BowSessionState =
+        promptsElapsedMs.fold(copy(promptsElapsedMs = emptyList()), BowSessionState::addBow)
+
     /** Answers the prompt on screen, or during a pause every unanswered prompt. */
     fun answerPrompts(isBow: Boolean): BowSessionState {
-        if (isPaused) {
-            val reviewed = copy(promptsElapsedMs = emptyList())
-            return if (isBow) promptsElapsedMs.fold(reviewed, BowSessionState::addBow) else reviewed
-        }
+        if (isPaused) return if (isBow) confirmPrompts() else copy(promptsElapsedMs = emptyList())
         val promptElapsedMs = promptsElapsedMs.lastOrNull()
         if (status != BowSessionStatus.PROMPTING || promptElapsedMs == null) return this
         val answered = copy(status = BowSessionStatus.COUNTING, promptsElapsedMs = promptsElapsedMs.dropLast(1))

@@ -22,26 +22,36 @@ data class BowSummary(
     val durationSec: Int,
     val meanHeartRateBpm: Int?,
     val endReason: EndReason,
+    val unansweredPromptCount: Int,
 )
 
-/** Queues [session] for the phone and shows its summary. A session at 0 is discarded. */
-internal fun WatchState.endBowSession(session: BowSessionState, endReason: EndReason, clock: ClockReading): Transition {
+/**
+ * Queues [session] for the phone and shows its summary. A session at 0 is discarded.
+ * [amendmentId] is the `messageId` for a session that had already ended once.
+ */
+internal fun WatchState.endBowSession(
+    session: BowSessionState,
+    endReason: EndReason,
+    clock: ClockReading,
+    amendmentId: String? = null,
+): Transition {
     val ended = copy(bowSession = null, detector = null)
     if (session.count == 0) return Transition(ended)
     val heartRateSeries = truncateHeartRate(session.heartRateSeries, session.lastBowElapsedMs)
-    val summary =
-        BowSummary(session.count, session.target, session.durationSec, computeMeanHeartRate(heartRateSeries), endReason)
+    val summary = BowSummary(
+        count = session.count,
+        target = session.target,
+        durationSec = session.durationSec,
+        meanHeartRateBpm = computeMeanHeartRate(heartRateSeries),
+        endReason = endReason,
+        unansweredPromptCount = session.promptsElapsedMs.size,
+    )
     return ended
-        .copy(page = Page.BowSessionSummary(summary), dayShares = addDayShares(dayShares, session))
-        .enqueueMessage(createFinishedMessage(session.copy(heartRateSeries = heartRateSeries)), clock)
+        .copy(page = Page.BowSessionSummary(summary), dayShares = setDayShares(dayShares, session))
+        .enqueueMessage(createFinishedMessage(session.copy(heartRateSeries = heartRateSeries), amendmentId), clock)
 }
 
-internal fun WatchState.endBowSessionIfIdle(clock: ClockReading): Transition {
-    if (bowSession == null || !bowSession.isIdle(clock)) return Transition(this)
-    return endBowSession(bowSession, EndReason.IDLE, clock)
-}
-
-private fun createFinishedMessage(session: BowSessionState): QueuedMessage {
+private fun createFinishedMessage(session: BowSessionState, amendmentId: String?): QueuedMessage {
     val record = BowRecord(
         id = session.id,
         startedAt = formatOffsetDateTime(session.startEpochMs, session.utcOffsetMin),
@@ -52,5 +62,11 @@ private fun createFinishedMessage(session: BowSessionState): QueuedMessage {
         corrections = session.corrections,
         calibrationId = session.calibrationId,
     )
-    return QueuedMessage.BowSessionFinished(session.id, record, session.heartRateSeries, session.bowsPerMinute)
+    return QueuedMessage.BowSessionFinished(
+        messageId = amendmentId ?: session.id,
+        session = record,
+        heartRateSeries = session.heartRateSeries,
+        bowsPerMinute = session.bowsPerMinute,
+        isAmendment = amendmentId != null,
+    )
 }

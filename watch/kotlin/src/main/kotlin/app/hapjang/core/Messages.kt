@@ -24,6 +24,7 @@ internal sealed class QueuedMessage : WatchMessage() {
         val session: BowRecord,
         val heartRateSeries: List<Int>,
         val bowsPerMinute: List<Int>,
+        val isAmendment: Boolean,
     ) : QueuedMessage()
 
     @Serializable

@@ -4,7 +4,6 @@ import kotlinx.serialization.Serializable
 
 private const val RESEND_INTERVAL_MS = 30 * SECOND_MS
 
-/** [messageId] is the id of the session or profile that the message carries. */
 @Serializable
 internal data class OutboxEntry(val messageId: String, val text: String)
 

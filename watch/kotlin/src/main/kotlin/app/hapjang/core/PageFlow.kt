@@ -12,7 +12,7 @@ internal fun WatchState.handlePageButton(button: WatchButton, newId: String, clo
 
         is Page.BowSessionSummary -> {
             val isContinuing = button == WatchButton.START && page.summary.endReason == EndReason.LIMIT
-            Transition(if (isContinuing) startBowSession(newId, clock) else this)
+            Transition(if (isContinuing) startBowSession(newId, clock, page.summary.unansweredPromptCount) else this)
         }
 
         Page.CalibrationFailed -> Transition(if (button == WatchButton.CALIBRATE) startCalibration(newId) else this)

@@ -19,6 +19,7 @@ internal fun WatchState.restoreSnapshot(snapshotText: String?, clock: ClockReadi
         bowSession = stored.bowSession?.let {
             it.copy(status = BowSessionStatus.RECOVERED, startMonotonicMs = it.startMonotonicMs + shiftMs)
         },
+        unreviewedSession = stored.unreviewedSession,
         meditation = stored.meditation?.let { it.copy(startMonotonicMs = it.startMonotonicMs + shiftMs) },
     ).resendOutbox(clock)
 }

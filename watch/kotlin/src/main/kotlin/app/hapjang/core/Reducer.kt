@@ -39,6 +39,7 @@ private fun WatchState.handleEvent(event: WatchEvent, clock: ClockReading): Tran
 
 private fun WatchState.handleButton(button: WatchButton, newId: String, clock: ClockReading): Transition = when {
     bowSession != null -> handleBowButton(bowSession, button, clock)
+    unreviewedSession != null -> handleReviewButton(unreviewedSession, button, newId, clock)
     meditation != null -> handleMeditationButton(meditation, button, clock)
     else -> handlePageButton(button, newId, clock)
 }

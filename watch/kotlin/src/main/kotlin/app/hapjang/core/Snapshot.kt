@@ -16,6 +16,7 @@ internal data class StoredState(
     val dayShares: List<DayShare>,
     val outbox: List<OutboxEntry>,
     val bowSession: BowSessionState?,
+    val unreviewedSession: BowSessionState?,
     val meditation: MeditationTimer?,
 )
 
@@ -39,5 +40,6 @@ internal fun WatchState.toStoredState(): StoredState = StoredState(
     dayShares = dayShares,
     outbox = outbox,
     bowSession = bowSession,
+    unreviewedSession = unreviewedSession,
     meditation = meditation,
 )

@@ -7,7 +7,7 @@ import app.hapjang.core.motion.WatchOrientation
 
 private const val DEFAULT_VOLUME = 80
 
-/** What the watch shows while there is neither a bow session nor a meditation; otherwise [Home]. */
+/** What the watch shows while `bowSession`, `unreviewedSession` and `meditation` are null. */
 internal sealed interface Page {
     data object Home : Page
 
@@ -42,6 +42,8 @@ internal data class WatchState(
     val dayShares: List<DayShare> = emptyList(),
     val outbox: List<OutboxEntry> = emptyList(),
     val bowSession: BowSessionState? = null,
+    /** A session that the idle timeout ended with unanswered prompts, until they are answered. */
+    val unreviewedSession: BowSessionState? = null,
     val meditation: MeditationTimer? = null,
     val page: Page = Page.Home,
     val orientation: WatchOrientation = WatchOrientation(wrist = Side.LEFT, crownSide = Side.RIGHT),

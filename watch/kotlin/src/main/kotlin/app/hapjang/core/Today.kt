@@ -29,10 +29,10 @@ internal fun WatchState.computeTodayTotal(clock: ClockReading): TodayTotal {
     )
 }
 
-/** Appends the shares of [session] and drops those dated before the day preceding its start. */
-internal fun addDayShares(dayShares: List<DayShare>, session: BowSessionState): List<DayShare> {
+/** Sets the shares of [session] and drops those dated before the day preceding its start. */
+internal fun setDayShares(dayShares: List<DayShare>, session: BowSessionState): List<DayShare> {
     val oldestDate = formatLocalDate(session.startEpochMs - DAY_MS, session.utcOffsetMin)
-    return dayShares.filter { it.date >= oldestDate } + splitByDay(session)
+    return dayShares.filter { it.sessionId != session.id && it.date >= oldestDate } + splitByDay(session)
 }
 
 /** Splits a session that ends [MIN_OVERNIGHT_MS] or more after midnight in proportion to time. */

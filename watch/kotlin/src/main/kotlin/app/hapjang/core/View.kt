@@ -34,6 +34,7 @@ private fun WatchState.getActivity(): WatchActivity = when {
 
 private fun WatchState.getScreen(clock: ClockReading): WatchScreen {
     if (bowSession != null) return getBowScreen(bowSession)
+    if (unreviewedSession != null) return getReviewScreen(unreviewedSession)
     if (meditation != null) return getMeditationScreen(meditation, clock)
     return when (page) {
         Page.Home -> WatchScreen.Home(computeTodayTotal(clock).bowCount)
@@ -49,10 +50,13 @@ private fun WatchState.getScreen(clock: ClockReading): WatchScreen {
 }
 
 private fun getBowScreen(session: BowSessionState): WatchScreen = if (session.isReviewingPrompts) {
-    WatchScreen.PromptReview(session.promptsElapsedMs.size, session.count, session.target)
+    getReviewScreen(session)
 } else {
     WatchScreen.BowSession(session.status, session.count, session.target)
 }
+
+private fun getReviewScreen(session: BowSessionState): WatchScreen =
+    WatchScreen.PromptReview(session.promptsElapsedMs.size, session.count, session.target)
 
 private fun WatchState.getMeditationScreen(timer: MeditationTimer, clock: ClockReading): WatchScreen {
     val remainingSec = timer.getRemainingSec(clock)
