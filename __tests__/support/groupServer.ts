@@ -104,6 +104,17 @@ export async function createMembers(
   return members;
 }
 
+/** Inserts accounts directly, which is faster than signing them in, and returns their uids. */
+export async function insertAccounts(server: TestServer, accountCount: number): Promise<string[]> {
+  const { rows } = await server.pool.query(
+    `INSERT INTO accounts (provider, subject, time_zone)
+     SELECT 'google', gen_random_uuid(), 'UTC' FROM generate_series(1, $1)
+     RETURNING uid`,
+    [accountCount],
+  );
+  return rows.map(({ uid }) => uid);
+}
+
 /** For `toMatchObject` on a response. */
 export function buildErrorResponse(status: number, code: string) {
   return { status, body: { error: { code } } };

@@ -1,4 +1,5 @@
 import { addDays } from "date-fns/addDays";
+import { range } from "es-toolkit";
 
 import { findTablesContaining } from "../../support/findTablesContaining";
 import { runPeriodicTasks } from "../../support/groupServer";
@@ -47,6 +48,21 @@ test("keeps the account's other phone signed in after a sign-out", async () => {
   await firstPhone.sendRequest("DELETE", "/auth/session");
 
   expect((await secondPhone.sendRequest("GET", "/account")).status).toBe(200);
+});
+
+test("signs out the phone unused for longest at an account's 21st sign-in", async () => {
+  const activePhone = await server.signIn();
+  const { subject } = activePhone;
+  advanceDays(2);
+  const unusedPhone = await server.signIn({ subject });
+  advanceDays(2);
+  await activePhone.sendRequest("GET", "/account");
+  advanceDays(2);
+
+  await Promise.all(range(19).map(() => server.signIn({ subject })));
+
+  expect((await unusedPhone.sendRequest("GET", "/account")).status).toBe(401);
+  expect((await activePhone.sendRequest("GET", "/account")).status).toBe(200);
 });
 
 test("expires a token after 180 days without a request", async () => {

@@ -1,6 +1,9 @@
 import { randomUUID } from "node:crypto";
 
-import { createMember, setUpServerPerTest } from "../../support/groupServer";
+import { MAX_BLOCK_COUNT } from "@hapjang/contracts/api/blocks";
+import { countBy } from "es-toolkit";
+
+import { createMember, insertAccounts, setUpServerPerTest } from "../../support/groupServer";
 
 const server = setUpServerPerTest();
 
@@ -53,4 +56,30 @@ test("refuses the user's own uid", async () => {
 
 test("answers 404 for an unknown uid", async () => {
   expect((await reader.blockMember({ uid: randomUUID() })).status).toBe(404);
+});
+
+describe("with room for one more block", () => {
+  beforeEach(async () => {
+    await server.pool.query(
+      "INSERT INTO blocks (uid, blocked_uid, created_at) SELECT $1, unnest($2::uuid[]), now()",
+      [reader.uid, await insertAccounts(server, MAX_BLOCK_COUNT - 1)],
+    );
+  });
+
+  test("accepts one of five simultaneous blocks", async () => {
+    const uids = await insertAccounts(server, 5);
+
+    const responses = await Promise.all(uids.map((uid) => reader.blockMember({ uid })));
+
+    expect(countBy(responses, ({ status, body }) => body?.error.code ?? status)).toEqual({
+      204: 1,
+      too_many_blocks: 4,
+    });
+  });
+
+  test("accepts the last block a second time", async () => {
+    await reader.blockMember(author);
+
+    expect((await reader.blockMember(author)).status).toBe(204);
+  });
 });

@@ -1,5 +1,8 @@
+import { MAX_OPEN_REPORT_COUNT } from "@hapjang/contracts/api/reports";
+import { countBy } from "es-toolkit";
+
 import { listOpenReports } from "../../../server/src/moderation/queries";
-import { createMembers, setUpServerPerTest } from "../../support/groupServer";
+import { createMembers, insertAccounts, setUpServerPerTest } from "../../support/groupServer";
 
 const server = setUpServerPerTest();
 
@@ -50,4 +53,33 @@ test("refuses a note that the target did not write", async () => {
 
 test("refuses an unknown reason", async () => {
   expect((await sendReport({ reason: "boring" })).status).toBe(400);
+});
+
+describe("with room for one more open report", () => {
+  beforeEach(async () => {
+    await server.pool.query(
+      `INSERT INTO reports (reporter_uid, target_uid, reason, created_at)
+       SELECT $1, unnest($2::uuid[]), 'spam', now()`,
+      [reporter.uid, await insertAccounts(server, MAX_OPEN_REPORT_COUNT - 1)],
+    );
+  });
+
+  test("accepts one of five simultaneous reports", async () => {
+    const uids = await insertAccounts(server, 5);
+
+    const responses = await Promise.all(uids.map((targetUid) => sendReport({ targetUid })));
+
+    expect(countBy(responses, ({ status, body }) => body?.error.code ?? status)).toEqual({
+      204: 1,
+      too_many_reports: 4,
+    });
+  });
+
+  test("does not count a report that a moderator has closed", async () => {
+    const noteId = (await target.postNote()).body.id;
+    await sendReport();
+    await server.pool.query("UPDATE reports SET resolution = 'dismiss' WHERE id = 1");
+
+    expect((await sendReport({ noteId })).status).toBe(204);
+  });
 });

@@ -4,6 +4,9 @@ import { idSchema } from "../primitives";
 import { defineEndpoint } from "./endpoint";
 import { memberIdentitySchema } from "./members";
 
+/** For each account. */
+export const MAX_BLOCK_COUNT = 1000;
+
 export const listBlocksEndpoint = defineEndpoint({
   method: "GET",
   path: "/blocks",

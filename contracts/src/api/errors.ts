@@ -18,6 +18,8 @@ export const STATUS_BY_ERROR_CODE = {
   group_full: 409,
   nickname_required: 409,
   note_already_posted: 409,
+  too_many_blocks: 409,
+  too_many_reports: 409,
   body_too_large: 413,
   unsupported_media_type: 415,
   date_out_of_range: 422,

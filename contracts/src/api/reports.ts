@@ -3,6 +3,9 @@ import { z } from "zod";
 import { idSchema } from "../primitives";
 import { defineEndpoint } from "./endpoint";
 
+/** How many of one reporter's reports can wait for a moderator. */
+export const MAX_OPEN_REPORT_COUNT = 100;
+
 export const REPORT_REASONS = [
   "offensive",
   "harassment",

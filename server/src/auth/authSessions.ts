@@ -8,6 +8,7 @@ import { generateSecret, hashSecret } from "./secrets";
 const SESSION_LIFETIME_HOURS = 180 * 24;
 /** A session with this much time left is extended, which is at most once a day. */
 const RENEWAL_THRESHOLD_HOURS = SESSION_LIFETIME_HOURS - 24;
+const MAX_SESSIONS_PER_ACCOUNT = 20;
 
 /** A signed-in phone. */
 export interface AuthSession {
@@ -15,12 +16,20 @@ export interface AuthSession {
   uid: string;
 }
 
-/** Returns the new session's token. Only its hash is stored. */
+/**
+ * Returns the new session's token. Only its hash is stored. At the limit, it replaces the session
+ * that has been unused for longest. The caller holds the account's lock.
+ */
 export async function createAuthSession(
   database: Database,
   uid: string,
   now: Date,
 ): Promise<string> {
+  await database.query(
+    `DELETE FROM auth_sessions
+     WHERE id IN (SELECT id FROM auth_sessions WHERE uid = $1 ORDER BY expires_at DESC OFFSET $2)`,
+    [uid, MAX_SESSIONS_PER_ACCOUNT - 1],
+  );
   const token = generateSecret();
   await database.query(
     "INSERT INTO auth_sessions (token_hash, uid, expires_at) VALUES ($1, $2, $3)",

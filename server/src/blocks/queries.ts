@@ -17,6 +17,14 @@ export async function listBlockedMembers(
   return rows;
 }
 
+export async function countBlocks(database: Database, uid: string): Promise<number> {
+  const { rows } = await database.query<{ count: number }>(
+    "SELECT count(*)::integer FROM blocks WHERE uid = $1",
+    [uid],
+  );
+  return rows[0]?.count ?? 0;
+}
+
 export async function insertBlock(
   database: Database,
   uid: string,

@@ -9,18 +9,11 @@ import type { Route } from "../http/route";
 import { createNoteRoutes } from "../notes/routes";
 import { createProgressRoutes } from "../progress/routes";
 import { acceptConnections } from "../realtime/acceptConnections";
-import { closeStaleSockets } from "../realtime/closeStaleSockets";
 import { limitConnections } from "../realtime/limitConnections";
-import { publishRemoval } from "../realtime/publishEvents";
-import { getAccountRoom, getSessionRoom } from "../realtime/rooms";
 import { createSocketServer } from "../realtime/socketServer";
 import { createReportRoutes } from "../reports/routes";
-import { createTaskRunner } from "../taskRunner";
-import { removeInactiveMembers } from "./removeMembers";
 import { createGroupRoutes } from "./routes";
-
-const INACTIVITY_CHECK_INTERVAL_MS = 15 * 60 * 1000;
-const SOCKET_CHECK_INTERVAL_MS = 60 * 1000;
+import { startGroupTasks } from "./startGroupTasks";
 
 interface MountedGroups {
   routes: Route[];
@@ -28,31 +21,17 @@ interface MountedGroups {
   close(): Promise<void>;
 }
 
-/** Attaches Socket.IO to `httpServer`, starts the periodic tasks and returns the routes. */
+/** Attaches Socket.IO to `httpServer`, starts the background tasks and returns the routes. */
 export function mountGroups(
   serverContext: ServerContext,
   httpServer: http.Server,
   upgradeLimiter: RequestHandler,
 ): MountedGroups {
-  const { accountEvents, logger } = serverContext;
   const { socketServer, adapterPool } = createSocketServer(serverContext);
   const context = { ...serverContext, socketServer };
   acceptConnections(context, httpServer);
   limitConnections(context, upgradeLimiter);
-
-  const tasks = createTaskRunner(logger);
-  tasks.repeatTask("removeInactiveMembers", INACTIVITY_CHECK_INTERVAL_MS, () =>
-    removeInactiveMembers(context),
-  );
-  tasks.repeatTask("closeStaleSockets", SOCKET_CHECK_INTERVAL_MS, () => closeStaleSockets(context));
-
-  accountEvents.on("signedOut", ({ sessionId }) => {
-    socketServer.in(getSessionRoom(sessionId)).disconnectSockets(true);
-  });
-  accountEvents.on("accountDeleted", ({ uid, groupIds }) => {
-    socketServer.in(getAccountRoom(uid)).disconnectSockets(true);
-    tasks.runTask("publishRemoval", () => publishRemoval(context, uid, groupIds));
-  });
+  const tasks = startGroupTasks(context);
 
   return {
     routes: [

@@ -1,9 +1,13 @@
 import type { Note } from "@hapjang/contracts/api/notes";
+import { subDays } from "date-fns/subDays";
 
 import type { Database } from "../database/pool";
 import type { MembershipKey } from "../groups/membershipQueries";
 import { ACCOUNT_TODAY } from "../groups/sqlFragments";
 import { HttpError } from "../http/HttpError";
+
+/** Well past the last moment at which a note is shown in any time zone. */
+const NOTE_RETENTION_DAYS = 7;
 
 type NoteRow = Omit<Note, "nickname">;
 
@@ -26,4 +30,13 @@ export async function insertNote(
     throw new HttpError("note_already_posted", "The user has posted a note in this group today");
   }
   return note;
+}
+
+/** A reported note stays, because its reports would be deleted with it. */
+export async function deleteExpiredNotes(database: Database, now: Date): Promise<void> {
+  await database.query(
+    `DELETE FROM notes
+     WHERE created_at < $1 AND NOT EXISTS (SELECT FROM reports WHERE note_id = notes.id)`,
+    [subDays(now, NOTE_RETENTION_DAYS)],
+  );
 }

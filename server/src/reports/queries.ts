@@ -3,15 +3,12 @@ import type { Report } from "@hapjang/contracts/api/reports";
 import type { Database } from "../database/pool";
 import { HttpError } from "../http/HttpError";
 
-export async function assertNoteAuthor(
-  database: Database,
-  noteId: string,
-  uid: string,
-): Promise<void> {
-  const { rowCount } = await database.query("SELECT FROM notes WHERE id = $1 AND uid = $2", [
-    noteId,
-    uid,
-  ]);
+/** Checks that `uid` wrote the note, and blocks its deletion until the transaction ends. */
+export async function lockNote(database: Database, noteId: string, uid: string): Promise<void> {
+  const { rowCount } = await database.query(
+    "SELECT FROM notes WHERE id = $1 AND uid = $2 FOR KEY SHARE",
+    [noteId, uid],
+  );
   if (rowCount === 0) {
     throw new HttpError("not_found", `The account ${uid} has no note with the id ${noteId}`);
   }
@@ -31,4 +28,12 @@ export async function upsertReport(
      DO UPDATE SET reason = excluded.reason, target_nickname = excluded.target_nickname`,
     [reporterUid, targetUid, noteId, reason, now],
   );
+}
+
+export async function countOpenReports(database: Database, reporterUid: string): Promise<number> {
+  const { rows } = await database.query<{ count: number }>(
+    "SELECT count(*)::integer FROM reports WHERE reporter_uid = $1 AND resolution IS NULL",
+    [reporterUid],
+  );
+  return rows[0]?.count ?? 0;
 }

@@ -11,6 +11,8 @@ const GROUP_ERROR_CODES = [
   "not_found",
   "not_member",
   "note_already_posted",
+  "too_many_blocks",
+  "too_many_reports",
 ] as const;
 
 export function describeGroupError(t: TFunction, error: unknown): string {

@@ -1,9 +1,10 @@
 import type { Database } from "../database/pool";
 import { HttpError } from "../http/HttpError";
+import { lockAccount } from "./queries";
 
 /**
- * Checks that `targetUid` is another existing account, and blocks the deletion of both accounts
- * until the transaction ends.
+ * Checks that `targetUid` is another existing account. Until the transaction ends, it locks the
+ * account `uid` and blocks the deletion of the target.
  */
 export async function lockAccountPair(
   client: Database,
@@ -13,11 +14,11 @@ export async function lockAccountPair(
   if (targetUid === uid) {
     throw new HttpError("invalid_request", "The target must not be the user's own uid");
   }
-  const { rowCount } = await client.query(
-    "SELECT FROM accounts WHERE uid IN ($1, $2) FOR KEY SHARE",
-    [uid, targetUid],
-  );
-  if (rowCount !== 2) {
+  await lockAccount(client, uid);
+  const { rowCount } = await client.query("SELECT FROM accounts WHERE uid = $1 FOR KEY SHARE", [
+    targetUid,
+  ]);
+  if (rowCount === 0) {
     throw new HttpError("not_found", `No account has the uid ${targetUid}`);
   }
 }
