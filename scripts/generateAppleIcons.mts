@@ -1,81 +1,30 @@
+// Renders the app icons and launch images in the asset catalogs of ios/.
 import path from "node:path";
 
-import { range } from "es-toolkit";
-
-import { dawnColors } from "../src/theme/colors";
+import { drawRing, drawSky, ICON_RING, LAUNCH_RING } from "./appleIcons/artwork";
 import { launchChromium } from "./browser/launchChromium";
 
 const IOS_DIRECTORY = path.join(import.meta.dirname, "../ios");
-const SKY_STOPS = [0, 0.42, 0.68, 0.86];
 const ICON_SIZE_PX = 1024;
-
-interface RingStyle {
-  beadCount: number;
-  beadRadius: number;
-  headBeadRadius: number;
-  headBeadGapRad: number;
-}
-
-const LAUNCH_RING: RingStyle = {
-  beadCount: 108,
-  beadRadius: 2.35,
-  headBeadRadius: 5,
-  headBeadGapRad: 0.11,
-};
-/** A wrist mala, because 108 beads merge into a line at the size of an icon. */
-const ICON_RING: RingStyle = {
-  beadCount: 21,
-  beadRadius: 10,
-  headBeadRadius: 15,
-  headBeadGapRad: 0.34,
-};
-
-/** Returns SVG elements that fill the viewport. `ridgePercent` is the ridges' share of its height. */
-function drawSky(ridgePercent: number): string {
-  const stops = dawnColors.sky.map(
-    (color, index) => `<stop offset="${SKY_STOPS[index]}" stop-color="${color}"/>`,
-  );
-  return `
-    <linearGradient id="sky" x2="0" y2="1">${stops.join("")}</linearGradient>
-    <rect width="100%" height="100%" fill="url(#sky)"/>
-    <svg y="${100 - ridgePercent}%" height="${ridgePercent}%" viewBox="0 0 100 100" preserveAspectRatio="none">
-      <path fill="${dawnColors.farRidge}" d="M0 28C6 24 11 2 18 2S32 42 50 44S72 12 83 12S94 24 100 27V100H0Z"/>
-      <path fill="${dawnColors.middleRidge}" d="M0 54C7 52 11 42 19 42S34 60 48 60S70 46 82 46S94 52 100 53V100H0Z"/>
-      <path fill="${dawnColors.nearRidge}" d="M0 74C16 66 32 72 50 74S84 64 100 70V100H0Z"/>
-    </svg>`;
-}
-
-/** Returns a square SVG element, with `sizePercent` and `topPercent` relative to the viewport. */
-function drawRing(style: RingStyle, sizePercent: number, topPercent: number): string {
-  const radius = 99 - style.headBeadRadius;
-  const stepRad = (2 * (Math.PI - style.headBeadGapRad)) / (style.beadCount - 1);
-  const beads = range(style.beadCount).map((index) => {
-    const angleRad = style.headBeadGapRad + index * stepRad;
-    return `<circle cx="${radius * Math.sin(angleRad)}" cy="${radius * Math.cos(angleRad)}" r="${style.beadRadius}"/>`;
-  });
-  return `
-    <svg y="${topPercent}%" height="${sizePercent}%" viewBox="-100 -100 200 200" fill="${dawnColors.gold}">
-      ${beads.join("")}<circle cy="${radius}" r="${style.headBeadRadius}"/>
-    </svg>`;
-}
 
 const images = [
   ...["Hapjang", "HapjangWatch"].map((targetName) => ({
     file: `${targetName}/Assets.xcassets/AppIcon.appiconset/AppIcon.png`,
     size: { width: ICON_SIZE_PX, height: ICON_SIZE_PX },
-    content: drawSky(26) + drawRing(ICON_RING, 60, 11),
+    content:
+      drawSky({ ridgePercent: 26 }) + drawRing(ICON_RING, { sizePercent: 60, topPercent: 11 }),
     isTransparent: false,
   })),
   {
     file: "Hapjang/Assets.xcassets/LaunchSky.imageset/LaunchSky.png",
     size: { width: 780, height: 1680 },
-    content: drawSky(25),
+    content: drawSky({ ridgePercent: 25 }),
     isTransparent: false,
   },
   {
     file: "Hapjang/Assets.xcassets/LaunchRing.imageset/LaunchRing.png",
     size: { width: 720, height: 720 },
-    content: drawRing(LAUNCH_RING, 100, 0),
+    content: drawRing(LAUNCH_RING, { sizePercent: 100, topPercent: 0 }),
     isTransparent: true,
   },
 ];

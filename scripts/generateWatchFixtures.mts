@@ -1,3 +1,4 @@
+// Rewrites watch/fixtures from the scenarios in scripts/watchFixtures.
 import { mkdirSync, rmSync, writeFileSync } from "node:fs";
 import path from "node:path";
 

@@ -1,3 +1,4 @@
+// Renders the sound engine to a WAV file.
 import { writeFile } from "node:fs/promises";
 
 import { parseRenderOptions, USAGE } from "./sound/renderOptions";

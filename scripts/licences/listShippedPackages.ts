@@ -5,8 +5,13 @@ import path from "node:path";
 import { z } from "zod";
 
 /** Packages that runtime libraries depend on, but that only run during a build. */
-const BUILD_TOOL_PATTERN =
-  /^(@(jest|jridgewell|types)\/|@babel\/(?!runtime$)|babel-plugin-|@react-native\/(codegen|community-cli-plugin|gradle-plugin)$|(commander|convert-source-map|find-up|metro-source-map|plist|tinyglobby|yargs)$)/;
+const BUILD_TOOL_PATTERNS = [
+  /^@(jest|jridgewell|types)\//,
+  /^@babel\/(?!runtime$)/,
+  /^babel-plugin-/,
+  /^@react-native\/(codegen|community-cli-plugin|gradle-plugin)$/,
+  /^(commander|convert-source-map|find-up|metro-source-map|plist|tinyglobby|yargs)$/,
+];
 
 const manifestSchema = z.object({
   name: z.string(),
@@ -45,7 +50,7 @@ export function listShippedPackages(rootDirectory: string): InstalledPackage[] {
     const installedPackage = readPackage(directory);
     packages.push(installedPackage);
     Object.keys(installedPackage.dependencies)
-      .filter((name) => !BUILD_TOOL_PATTERN.test(name))
+      .filter((name) => !BUILD_TOOL_PATTERNS.some((pattern) => pattern.test(name)))
       .forEach((name) => directories.add(findDependencyDirectory(name, directory)));
   }
   return packages.filter((installedPackage) => !installedPackage.private);

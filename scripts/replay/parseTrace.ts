@@ -20,11 +20,9 @@ export function parseTrace(text: string, filePath: string): MotionSample[] {
 
   const headerNames = header?.cells.map((cell) => cell.toLowerCase()) ?? [];
   const headerLocation = header?.location ?? `${filePath}:1`;
-  if (
-    !COLUMN_NAMES.every(
-      (name) => headerNames.filter((headerName) => headerName === name).length === 1,
-    )
-  ) {
+  const countColumns = (name: string) =>
+    headerNames.filter((headerName) => headerName === name).length;
+  if (COLUMN_NAMES.some((name) => countColumns(name) !== 1)) {
     throw new InputError(
       headerLocation,
       `expected the header ${COLUMN_NAMES.join()}, got ${JSON.stringify(headerNames.join())}`,

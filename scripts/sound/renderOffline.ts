@@ -16,9 +16,10 @@ import { SAMPLE_RATE } from "../../src/core/audio/webAudio";
  * rejects one that arrives after `startRendering`.
  */
 const SUSPEND_REGISTRATION_DELAY_MS = 400;
+const CHANNEL_COUNT = 2;
 
 export function createOfflineContext(durationSec: number, sampleRate = SAMPLE_RATE) {
-  return new OfflineAudioContext(2, Math.round(durationSec * sampleRate), sampleRate);
+  return new OfflineAudioContext(CHANNEL_COUNT, Math.round(durationSec * sampleRate), sampleRate);
 }
 
 /** Renders `context`, and pauses every `stepSec` of audio time to call `onStep`. */
@@ -41,7 +42,7 @@ export async function renderInSteps(
   return buffer;
 }
 
-interface RenderOptions {
+interface EngineRenderOptions {
   durationSec: number;
   seed: number;
   sampleRate?: number;
@@ -59,7 +60,7 @@ export function renderEngine({
   stepSec = UPDATE_INTERVAL_SEC,
   setUp,
   onStep,
-}: RenderOptions): Promise<AudioBuffer> {
+}: EngineRenderOptions): Promise<AudioBuffer> {
   const context = createOfflineContext(durationSec, sampleRate);
   const engine = createSoundEngine(context, { seed, volume: MAX_VOLUME });
   setUp(engine);

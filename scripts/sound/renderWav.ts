@@ -1,5 +1,5 @@
 import { MAX_VOLUME } from "@hapjang/contracts/limits";
-import { unionBy } from "es-toolkit";
+import { range, unionBy } from "es-toolkit";
 import { WaveFile } from "wavefile";
 
 import { PRESET_MIXES } from "../../src/models/soundMix";
@@ -33,7 +33,7 @@ export async function renderWav({
     },
   });
 
-  const channels = [0, 1].map(
+  const channels = range(audio.numberOfChannels).map(
     (index) =>
       new Int16Array(audio.getChannelData(index).map((sample) => Math.round(sample * MAX_INT16))),
   );
