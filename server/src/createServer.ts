@@ -1,5 +1,5 @@
 import { EventEmitter } from "node:events";
-import http from "node:http";
+import type http from "node:http";
 
 import express from "express";
 import helmet from "helmet";
@@ -13,6 +13,7 @@ import type { AccountEventMap, ServerContext } from "./context";
 import { createDeletionPageRouter } from "./deletionPage/router";
 import { mountGroups } from "./groups/mountGroups";
 import { createHealthRoutes } from "./health/routes";
+import { createHttpServer } from "./http/createHttpServer";
 import { createErrorHandler, sendJsonError } from "./http/errorHandler";
 import { HttpError } from "./http/HttpError";
 import {
@@ -46,7 +47,7 @@ export function createServer({
 }: ServerOptions): ApiServer {
   const context = { ...dependencies, accountEvents: new EventEmitter<AccountEventMap>() };
   const app = express();
-  const httpServer = http.createServer(app);
+  const httpServer = createHttpServer(app);
   const rateLimiter = createRateLimiter(requestsPerMinute);
   const groups = mountGroups(context, httpServer, createUpgradeLimiter(app, rateLimiter));
 
