@@ -33,7 +33,7 @@ export class FakeHealthStore implements HealthStore {
     this.entryBySessionId.delete(sessionId);
   }
 
-  /** Acts as a user who switches everything on there. */
+  /** Acts as a user who allows every type in the system's settings. */
   async openSettings(): Promise<void> {
     this.writableTypes = [...HEALTH_ENTRY_TYPES];
   }

@@ -25,7 +25,7 @@ const LIMITED_ROTATION_FORM: BowForm = {
 };
 
 const PALM_POSE = getPalmPose(STANDARD_FORM);
-const SETTLE: Keyframe = { pose: PALM_POSE, durationSec: 1 };
+const FINAL_HOLD: Keyframe = { pose: PALM_POSE, durationSec: 1 };
 
 const CLIP_KEYFRAMES = {
   joinPalms: [
@@ -35,10 +35,10 @@ const CLIP_KEYFRAMES = {
   ],
   holdPalms: [{ pose: PALM_POSE, durationSec: 3 }],
   fullBow: buildFullBow(STANDARD_FORM),
-  halfBow: [...buildHalfBow(PALM_POSE, 45, 0.4), SETTLE],
-  unclearMotion: [...buildUnclearMotion(PALM_POSE), SETTLE],
+  halfBow: [...buildHalfBow(PALM_POSE, 45, 0.4), FINAL_HOLD],
+  unclearMotion: [...buildUnclearMotion(PALM_POSE), FINAL_HOLD],
   limitedRotationBow: buildFullBow(LIMITED_ROTATION_FORM),
-  walking: [...buildWalk(PALM_POSE, 8), SETTLE],
+  walking: [...buildWalk(PALM_POSE, 8), FINAL_HOLD],
 } satisfies Record<string, Keyframe[]>;
 
 export type ClipName = keyof typeof CLIP_KEYFRAMES;

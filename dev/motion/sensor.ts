@@ -27,9 +27,9 @@ function computeAcceleration(
 ): [number, number, number] {
   const cosine = Math.cos((Math.PI * elapsedSec) / durationSec);
   const progress = (1 - cosine) / 2;
-  const pitch =
+  const pitchRad =
     (startPose.pitchDeg + (pose.pitchDeg - startPose.pitchDeg) * progress) * RADIANS_PER_DEGREE;
-  const roll =
+  const rollRad =
     (startPose.rollDeg + (pose.rollDeg - startPose.rollDeg) * progress) * RADIANS_PER_DEGREE;
 
   const gPerMeter = ((Math.PI / durationSec) ** 2 * cosine) / 2 / GRAVITY_M_PER_SEC2;
@@ -40,9 +40,9 @@ function computeAcceleration(
   const upwardG = 1 + (pose.heightM - startPose.heightM) * gPerMeter + ringingG;
   const forwardG = (pose.reachM - startPose.reachM) * gPerMeter;
 
-  const axialG = upwardG * Math.sin(pitch) + forwardG * Math.cos(pitch);
-  const radialG = upwardG * Math.cos(pitch) - forwardG * Math.sin(pitch);
-  return [axialG, -radialG * Math.sin(roll), radialG * Math.cos(roll)];
+  const axialG = upwardG * Math.sin(pitchRad) + forwardG * Math.cos(pitchRad);
+  const radialG = upwardG * Math.cos(pitchRad) - forwardG * Math.sin(pitchRad);
+  return [axialG, -radialG * Math.sin(rollRad), radialG * Math.cos(rollRad)];
 }
 
 /** Yields the raw samples of a watch that moves from `initialPose` through `keyframes`. */
@@ -56,7 +56,8 @@ export function* simulateSensor(
   let startSec = 0;
   let sampleIndex = 1;
   for (const keyframe of keyframes) {
-    const noiseG = keyframe.pose === startPose ? options.noiseG / 3 : options.noiseG;
+    const isAtRest = keyframe.pose === startPose;
+    const noiseG = isAtRest ? options.noiseG / 3 : options.noiseG;
     const endSec = startSec + keyframe.durationSec;
     for (; sampleIndex / options.sampleRateHz <= endSec; sampleIndex += 1) {
       const timeSec = sampleIndex / options.sampleRateHz;
@@ -67,6 +68,7 @@ export function* simulateSensor(
         y: y + drawUniform(-noiseG, noiseG),
         z: z + drawUniform(-noiseG, noiseG),
       };
+      // The conversion is its own inverse, so this gives the frame of the worn watch.
       yield normalizeSample(sample, options);
     }
     startPose = keyframe.pose;

@@ -11,7 +11,10 @@ import type { Subject } from "./subjects";
 
 /** Bow-to-bow variation of one person. */
 const ANGLE_JITTER_DEG = 7;
-const DURATION_JITTER = 0.08;
+const DURATION_JITTER_RATIO = 0.08;
+/** Added to the seed of the sensor noise, so that each has its own random sequence. */
+const BOW_SET_SEED_OFFSET = 1;
+const CALIBRATION_SEED_OFFSET = 2;
 
 interface BowSet {
   /** Raw samples, generated as they are read. They can be read once. */
@@ -20,11 +23,11 @@ interface BowSet {
   bowTimestampsMs: number[];
 }
 
-function varyForm(form: BowForm, sinkDeg: number, draw: DrawUniform): BowForm {
+function varyForm(form: BowForm, palmDropDeg: number, draw: DrawUniform): BowForm {
   const varyAngle = (angleDeg: number) => angleDeg + draw(-ANGLE_JITTER_DEG, ANGLE_JITTER_DEG);
   return {
     ...form,
-    palmPitchDeg: varyAngle(form.palmPitchDeg - sinkDeg),
+    palmPitchDeg: varyAngle(form.palmPitchDeg - palmDropDeg),
     palmRollDeg: varyAngle(form.palmRollDeg),
     supportPitchDeg: varyAngle(form.supportPitchDeg),
     floorPitchDeg: varyAngle(form.floorPitchDeg),
@@ -33,7 +36,7 @@ function varyForm(form: BowForm, sinkDeg: number, draw: DrawUniform): BowForm {
       pitchDeg: varyAngle(form.lift.pitchDeg),
       rollDeg: varyAngle(form.lift.rollDeg),
     },
-    durationSec: form.durationSec * draw(1 - DURATION_JITTER, 1 + DURATION_JITTER),
+    durationSec: form.durationSec * draw(1 - DURATION_JITTER_RATIO, 1 + DURATION_JITTER_RATIO),
   };
 }
 
@@ -48,7 +51,7 @@ function buildOpening(palmPose: Pose, holdSec: number, draw: DrawUniform): Keyfr
 
 /** A set that opens and closes with a half bow. Its last bow joins the palms at the forehead. */
 export function generateBowSet(subject: Subject, bowCount: number): BowSet {
-  const draw = createUniformSource(subject.sensor.seed + 1);
+  const draw = createUniformSource(subject.sensor.seed + BOW_SET_SEED_OFFSET);
   let palmPose = getPalmPose(subject.form);
   const keyframes = buildOpening(palmPose, draw(1.5, 4), draw);
   keyframes.push(...buildHalfBow(palmPose, draw(30, 65), draw(0.2, 1.5)));
@@ -70,7 +73,7 @@ export function generateBowSet(subject: Subject, bowCount: number): BowSet {
 
 /** Returns the raw samples of a palm hold and three bows. */
 export function generateCalibration(subject: Subject): MotionSample[] {
-  const draw = createUniformSource(subject.sensor.seed + 2);
+  const draw = createUniformSource(subject.sensor.seed + CALIBRATION_SEED_OFFSET);
   const palmPose = getPalmPose(subject.form);
   const keyframes = [
     ...buildOpening(palmPose, draw(3.3, 5), draw),

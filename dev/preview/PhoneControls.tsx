@@ -1,11 +1,12 @@
-import { useState, useSyncExternalStore } from "react";
+import { useState } from "react";
 
+import { useObservable } from "../../src/hooks/useObservable";
 import type { FakeServices } from "../fakes/createFakeServices";
 import { ControlGroup } from "../watch/controls/ControlGroup";
 import { resetDevices } from "./resetDevices";
 
 export function PhoneControls({ services }: { services: FakeServices }) {
-  const isOnline = useSyncExternalStore(services.isOnline.subscribe, services.isOnline.getState);
+  const isOnline = useObservable(services.isOnline);
   const [isStorageFull, setIsStorageFull] = useState(false);
 
   function toggleStorageFull() {

@@ -1,8 +1,8 @@
 import type { AppStore } from "../../src/atoms/serviceAtoms";
 import type { FakeServices } from "../fakes/createFakeServices";
-import { GroupControls } from "../groups/GroupControls";
-import { AudioControls } from "../sound/AudioControls";
 import { DevWatch } from "../watch/DevWatch";
+import { AudioControls } from "./AudioControls";
+import { GroupControls } from "./GroupControls";
 import { NotificationTray } from "./NotificationTray";
 import { PhoneControls } from "./PhoneControls";
 

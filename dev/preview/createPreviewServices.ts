@@ -1,7 +1,6 @@
 import { createGroupSocket } from "../../src/core/api/createGroupSocket";
 import { createSocketPushGateway } from "../../src/core/api/createSocketPushGateway";
 import { FakePushGateway } from "../FakePushGateway";
-import { browserFileDialogs } from "../fakes/browserFileDialogs";
 import { createFakeServices, type FakeServices } from "../fakes/createFakeServices";
 import { FakeAudioOutput } from "../fakes/FakeAudioOutput";
 import { FakeClock } from "../fakes/FakeClock";
@@ -9,6 +8,7 @@ import { FakeFileSharing } from "../fakes/FakeFileSharing";
 import { FakeSignIn } from "../fakes/FakeSignIn";
 import { FakeStorage } from "../fakes/FakeStorage";
 import { FakeTokenStorage } from "../fakes/FakeTokenStorage";
+import { browserFileDialogs } from "./browserFileDialogs";
 import { createBrowserMap } from "./browserStorage";
 import { chooseTestLogin } from "./chooseTestLogin";
 import type { PreviewOptions } from "./previewOptions";

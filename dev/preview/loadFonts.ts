@@ -7,7 +7,7 @@ import semiBoldUrl from "pretendard/dist/public/static/Pretendard-SemiBold.otf";
 import { fontFamilies } from "../../src/theme/fonts";
 
 export async function loadFonts(): Promise<void> {
-  // This one is 8 MB, so the browser loads it on first use.
+  // The Korean serif is 8 MB, so the browser loads it on first use.
   document.fonts.add(new FontFace(fontFamilies.koreanSerif, `url(${koreanSerifUrl})`));
 
   const fontFaces = [

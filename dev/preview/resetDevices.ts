@@ -2,7 +2,10 @@ import type { SampleName } from "../samples/seedSample";
 
 const RESET_FLAG_KEY = "hapjang.isResetRequested";
 
-/** Reloads the page with `sampleName`. The app writes until it unloads, so the next page clears. */
+/**
+ * Reloads the page with `sampleName`. The app writes until it unloads, so storage is cleared after
+ * the reload, by `clearStorageAfterReset`.
+ */
 export function resetDevices(sampleName: SampleName): void {
   const query = new URLSearchParams(location.search);
   query.set("sample", sampleName);

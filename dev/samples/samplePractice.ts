@@ -1,5 +1,4 @@
-import { HEART_RATE_INTERVAL_SEC } from "@hapjang/contracts/limits";
-import type { BowSession, PracticeSession } from "@hapjang/contracts/sessions";
+import type { PracticeSession } from "@hapjang/contracts/sessions";
 import { millisecondsInSecond } from "date-fns/constants";
 import { compact } from "es-toolkit/array";
 import { range } from "es-toolkit/math";
@@ -12,7 +11,6 @@ import {
   getLocalDate,
   resolveLocalTime,
 } from "../../src/core/time/offsetDateTimes";
-import type { SessionMetrics } from "../../src/models/records";
 import { buildBowSession, buildMeditationSession } from "./buildSessions";
 
 export interface SampleDay {
@@ -21,12 +19,14 @@ export interface SampleDay {
   meditationMin: number;
 }
 
+/** Bowing starts between 05:10 and 05:24, depending on `daysAgo`, and meditation at 05:45. */
 function buildDaySessions(clock: Clock, daysAgo: number, day: SampleDay): PracticeSession[] {
   const date = addDays(getCurrentDate(clock), -daysAgo);
+  const bowStartMinute = 10 + ((daysAgo * 7) % 15);
   return compact([
     day.bowCount > 0 &&
       buildBowSession({
-        startedAt: resolveLocalTime(clock, date, `05:${10 + ((daysAgo * 7) % 15)}`),
+        startedAt: resolveLocalTime(clock, date, `05:${bowStartMinute}`),
         target: day.target,
         count: day.bowCount,
         corrections: daysAgo % 2,
@@ -71,19 +71,4 @@ export function buildSampleSessions(
     const sessions = buildDaySessions(clock, daysAgo, getDay(daysAgo));
     return daysAgo === 0 ? fitBeforeNow(clock, sessions) : sessions;
   });
-}
-
-/** A steady pace, and a heart rate that rises quickly at first and then drifts upward. */
-export function buildSampleMetrics({ count, durationSec }: BowSession): SessionMetrics {
-  const hrSamples = range(0, durationSec, HEART_RATE_INTERVAL_SEC).map((elapsedSec) => {
-    const warmUpBpm = 26 * (1 - Math.exp(-elapsedSec / 70));
-    const driftBpm = (12 * elapsedSec) / durationSec;
-    return { elapsedSec, bpm: Math.round(80 + warmUpBpm + driftBpm + Math.sin(elapsedSec / 22)) };
-  });
-  const countBowsUntil = (elapsedSec: number) =>
-    Math.floor(count * Math.min(1, elapsedSec / durationSec));
-  const bowsPerMinute = range(0, durationSec, 60).map(
-    (elapsedSec) => countBowsUntil(elapsedSec + 60) - countBowsUntil(elapsedSec),
-  );
-  return { hrSamples, bowsPerMinute };
 }

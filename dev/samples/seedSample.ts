@@ -1,6 +1,7 @@
 import type { DeviceServices } from "../../src/core/platform/DeviceServices";
 import { writeMetrics } from "../../src/core/records/metricsStorage";
-import { buildSampleMetrics, buildSampleSessions, type SampleDay } from "./samplePractice";
+import { buildSampleMetrics } from "./buildSampleMetrics";
+import { buildSampleSessions, type SampleDay } from "./samplePractice";
 import { seedReturningUser } from "./seedReturningUser";
 
 /** `firstUse` opens on the welcome screen. `empty` has no records, but has passed it. */
@@ -10,6 +11,7 @@ export type SampleName = (typeof SAMPLE_NAMES)[number];
 /** More would exceed a browser's storage quota. */
 const MAX_SESSIONS_WITH_METRICS = 20;
 
+/** Today is unfinished. One day in 40 has no practice, one in 5 half the bows, one in 3 no meditation. */
 function getTypicalDay(daysAgo: number): SampleDay {
   if (daysAgo === 0) {
     return { bowCount: 84, target: 108, meditationMin: 10 };

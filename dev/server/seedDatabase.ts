@@ -12,15 +12,12 @@ import {
   upsertAccount,
 } from "../../server/src/account/queries";
 import { upsertBackupRows } from "../../server/src/backup/queries";
-import type { ServerContext } from "../../server/src/context";
 import { runTransaction } from "../../server/src/database/transaction";
-import { seedGroups } from "./groups/seedGroups";
+import { type SeedContext, seedGroups } from "./groups/seedGroups";
 import type { TestSubject } from "./testLogins";
 
 const RETURNING_SUBJECT: TestSubject = "test-returning";
 const BACKUP_DAY_COUNT = 35;
-
-type SeedContext = Pick<ServerContext, "pool" | "clock">;
 
 function buildBackupRows(now: Date): BackupRow[] {
   return range(1, BACKUP_DAY_COUNT + 1).flatMap((dayOffset) => {

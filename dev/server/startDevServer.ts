@@ -8,7 +8,7 @@ import { createServer } from "../../server/src/createServer";
 import { createPool } from "../../server/src/database/pool";
 import { migrateDatabase } from "../../server/src/migrateDatabase";
 import { createGroupControlsRouter } from "./groups/createGroupControlsRouter";
-import { startSeedRefresh } from "./groups/seedGroups";
+import { startSeedRefresh } from "./groups/startSeedRefresh";
 import { dropDatabase, ensureDatabase } from "./localDatabase";
 import { listenOnLoopback } from "./loopback";
 import { startTestIssuer } from "./testIssuer";

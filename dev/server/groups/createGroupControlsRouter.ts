@@ -1,16 +1,14 @@
-import { randomInt } from "node:crypto";
-
+import { sample } from "es-toolkit";
 import express, { Router } from "express";
 import { z } from "zod";
 
 import { createAuthSession } from "../../../server/src/auth/authSessions";
 import type { ServerContext } from "../../../server/src/context";
 import { MEMBERS_TODAY } from "../../../server/src/groups/sqlFragments";
-import { FULL_PRACTICE, getSampleNote, SAMPLE_SUBJECT_PREFIX } from "./sampleData";
+import { SAMPLE_NOTES, SAMPLE_SUBJECT_PREFIX } from "./sampleData";
+import { FULL_PRACTICE } from "./sampleProgress";
 
-const controlRequestSchema = z
-  .object({ groupId: z.uuid().optional(), text: z.string().optional() })
-  .default({});
+const controlRequestSchema = z.object({ groupId: z.uuid().optional() }).default({});
 
 type ControlsContext = Pick<ServerContext, "pool" | "clock"> & { apiUrl: string };
 
@@ -73,7 +71,7 @@ async function sendAsMember(
 
 /**
  * `POST /bow` and `POST /note` make a sample member act. Both take an optional `groupId`, and
- * answer `{ groupId, nickname, message }`, or 409 and `{ message }` when no member can act.
+ * answer `{ message }`, with status 409 when no member can act.
  */
 export function createGroupControlsRouter(context: ControlsContext): Router {
   const router = Router().use(express.json());
@@ -85,7 +83,7 @@ export function createGroupControlsRouter(context: ControlsContext): Router {
       response.status(409).json({ message: "Join a group with sample members first" });
       return;
     }
-    const { groupId, nickname, timeZone, today } = member;
+    const { nickname, timeZone, today } = member;
     const body = {
       bowCount: member.bowCount + FULL_PRACTICE.bowCount,
       meditationMin: member.meditationMin + FULL_PRACTICE.meditationMin,
@@ -93,7 +91,7 @@ export function createGroupControlsRouter(context: ControlsContext): Router {
       timeZone,
     };
     await sendAsMember(context, member, { method: "PUT", path: `/progress/${today}`, body });
-    response.json({ groupId, nickname, message: `${nickname} practised` });
+    response.json({ message: `${nickname} practised` });
   });
 
   router.post("/note", async (request, response) => {
@@ -105,9 +103,9 @@ export function createGroupControlsRouter(context: ControlsContext): Router {
       return;
     }
     const { groupId, nickname } = member;
-    const body = { text: controlRequest.text ?? getSampleNote(randomInt(1000)) };
+    const body = { text: sample(SAMPLE_NOTES) };
     await sendAsMember(context, member, { method: "POST", path: `/groups/${groupId}/notes`, body });
-    response.json({ groupId, nickname, message: `${nickname} posted a note` });
+    response.json({ message: `${nickname} posted a note` });
   });
 
   return router;

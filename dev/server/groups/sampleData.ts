@@ -1,4 +1,3 @@
-import type { DailyProgress } from "@hapjang/contracts/api/progress";
 import type { BadgeKey } from "@hapjang/contracts/badgeKeys";
 import { range } from "es-toolkit";
 
@@ -52,7 +51,7 @@ export const SAMPLE_GATHERINGS: { badgeKey: BadgeKey; holderCount: number }[] = 
   { badgeKey: "streak-100", holderCount: 1 },
 ];
 
-const SAMPLE_NOTES = [
+export const SAMPLE_NOTES = [
   "Cold floor, warm heart.",
   "Slow today, but I finished.",
   "오늘도 함께해서 고맙습니다.",
@@ -68,19 +67,4 @@ const SAMPLE_NOTES = [
 
 export function getSampleNote(index: number): string {
   return SAMPLE_NOTES[index % SAMPLE_NOTES.length] ?? "";
-}
-
-const NO_PRACTICE: DailyProgress = { bowCount: 0, meditationMin: 0, targetMet: false };
-const PARTIAL_PRACTICE: DailyProgress = { bowCount: 54, meditationMin: 5, targetMet: false };
-export const FULL_PRACTICE: DailyProgress = { bowCount: 108, meditationMin: 15, targetMet: true };
-
-/** Each member skips a day at a different interval, so that streaks differ. */
-export function getPastProgress(memberIndex: number, epochDay: number): DailyProgress {
-  const skipIntervalDays = 13 + ((memberIndex * 7) % 31);
-  return (epochDay + memberIndex) % skipIntervalDays === 0 ? NO_PRACTICE : FULL_PRACTICE;
-}
-
-/** Two of every five members have not finished today. */
-export function getTodayProgress(memberIndex: number, epochDay: number): DailyProgress {
-  return [NO_PRACTICE, PARTIAL_PRACTICE][(memberIndex * 2 + epochDay) % 5] ?? FULL_PRACTICE;
 }

@@ -16,20 +16,18 @@ import {
   upsertProgress,
 } from "../../../server/src/progress/queries";
 import {
-  getPastProgress,
   getSampleNote,
-  getTodayProgress,
   SAMPLE_GATHERINGS,
   SAMPLE_GROUPS,
   SAMPLE_NICKNAMES,
   SAMPLE_SUBJECT_PREFIX,
 } from "./sampleData";
+import { getPastProgress, getTodayProgress } from "./sampleProgress";
 
 const HISTORY_DAY_COUNT = 42;
 const NOTES_PER_GROUP = 2;
-const REFRESH_INTERVAL_MS = 30_000;
 
-type SeedContext = Pick<ServerContext, "pool" | "clock">;
+export type SeedContext = Pick<ServerContext, "pool" | "clock">;
 
 function formatDate(time: Date): string {
   return formatISO(time, { representation: "date" });
@@ -40,7 +38,7 @@ function getEpochDay(time: Date): number {
 }
 
 /** Returns the latest date with sample progress, or `null` in a database that has none. */
-async function getLastSeededDate(database: Database): Promise<string | null> {
+export async function getLastSeededDate(database: Database): Promise<string | null> {
   const { rows } = await database.query<{ date: string | null }>(
     `SELECT max(date) AS date FROM accounts JOIN daily_progress USING (uid)
      WHERE provider = 'google' AND subject = $1`,
@@ -49,7 +47,7 @@ async function getLastSeededDate(database: Database): Promise<string | null> {
   return rows[0]?.date ?? null;
 }
 
-/** Returns the member's uid. Sample members live in this machine's time zone. */
+/** Returns the member's uid. Sample members live in the server's time zone. */
 async function seedMember(client: Database, memberIndex: number, now: Date): Promise<string> {
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
   const subject = `${SAMPLE_SUBJECT_PREFIX}${memberIndex}`;
@@ -59,6 +57,7 @@ async function seedMember(client: Database, memberIndex: number, now: Date): Pro
   const groups = SAMPLE_GROUPS.filter(({ memberIndexes }) => memberIndexes.includes(memberIndex));
   const gatherings = SAMPLE_GATHERINGS.filter(({ holderCount }) => memberIndex < holderCount);
   const badgeKeys = [
+    // The series of a badge group is its badge key.
     ...groups.flatMap(({ series }) => badgeKeySchema.safeParse(series).data ?? []),
     ...gatherings.map(({ badgeKey }) => badgeKey),
   ];
@@ -130,18 +129,4 @@ export async function seedGroups({ pool, clock }: SeedContext): Promise<void> {
       await seedGroup(client, rows[0].id, at(uids, memberIndexes), now);
     }
   });
-}
-
-/** Keeps a seeded database up to date past midnight. Returns the function that stops it. */
-export function startSeedRefresh(context: SeedContext & Pick<ServerContext, "logger">): () => void {
-  const timer = setInterval(async () => {
-    try {
-      if (await getLastSeededDate(context.pool)) {
-        await seedGroups(context);
-      }
-    } catch (error) {
-      context.logger.error({ err: error }, "Refreshing the sample groups failed");
-    }
-  }, REFRESH_INTERVAL_MS);
-  return () => clearInterval(timer);
 }

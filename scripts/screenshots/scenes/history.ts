@@ -1,8 +1,8 @@
 import type { PracticeSession } from "@hapjang/contracts/sessions";
 import { escapeRegExp } from "es-toolkit/string";
 
+import { buildSampleMetrics } from "../../../dev/samples/buildSampleMetrics";
 import { buildBowSession, buildMeditationSession } from "../../../dev/samples/buildSessions";
-import { buildSampleMetrics } from "../../../dev/samples/samplePractice";
 import { createFormatters } from "../../../src/core/i18n/createFormatters";
 import type { SessionMetrics } from "../../../src/models/records";
 import type { Scene, SceneContext } from "../Scene";

@@ -1,4 +1,4 @@
-import type { FileDialogs } from "./FakeFileSharing";
+import type { FileDialogs } from "../fakes/FakeFileSharing";
 
 /** A download in place of the share sheet, and a file input in place of the document picker. */
 export const browserFileDialogs: FileDialogs = {
