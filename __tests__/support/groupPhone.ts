@@ -54,5 +54,7 @@ export async function startGroupPhone(server: TestServer, options = {}) {
 export async function startMemberPhone(server: TestServer, options = {}) {
   const phone = await startGroupPhone(server, options);
   const subject = await phone.signIn();
+  // The sync that the sign-in started would otherwise race with the join.
+  await phone.waitForProgressSync();
   return { ...phone, subject, groupId: await phone.joinSeries() };
 }

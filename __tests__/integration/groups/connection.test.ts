@@ -105,11 +105,13 @@ test("reports a refused token after the server has closed the socket", async () 
   const { groupSocket } = signedOutPhone.services;
   groupSocket.connect(lotus.token);
   await signedOutPhone.waitForSocketEvent("subscribed");
-  const nextEvent = new Promise((resolve) => groupSocket.onEvent(resolve));
+  const onEvent = jest.fn();
+  groupSocket.onEvent(onEvent);
 
   await lotus.sendRequest("DELETE", "/auth/session");
+  await signedOutPhone.waitForSocketEvent("tokenRefused");
 
-  expect(await nextEvent).toEqual({ name: "tokenRefused", token: lotus.token });
+  expect(onEvent).toHaveBeenCalledWith({ name: "tokenRefused", token: lotus.token });
 });
 
 test.each([

@@ -15,13 +15,19 @@ beforeEach(async () => {
   await author.postNote();
 });
 
-test("hides a blocked member's notes immediately and marks the member", async () => {
+test("hides a blocked member's notes immediately", async () => {
   await reader.blockMember(author);
 
-  expect(await reader.getGroup()).toMatchObject({
-    notes: [],
-    members: [{ uid: author.uid, isBlocked: true }, { isBlocked: false }],
-  });
+  expect((await reader.getGroup()).notes).toEqual([]);
+});
+
+test("marks a blocked member in the member list", async () => {
+  await reader.blockMember(author);
+
+  expect((await reader.getGroup()).members).toMatchObject([
+    { uid: author.uid, isBlocked: true },
+    { isBlocked: false },
+  ]);
 });
 
 test("changes nothing that the blocked member sees", async () => {

@@ -18,28 +18,43 @@ function listLeafValues(value: unknown): unknown[] {
   return Object.values(flattenObject({ value }));
 }
 
-test("no response or event holds another member's count", async () => {
-  const [reader, other] = await createMembers(server, 2);
-  await reader.sendProgress({ bowCount: 100 });
-  const subscription = await subscribeUser(server, reader);
-  const eventNames = Object.keys(GROUP_EVENT_SCHEMAS);
+describe("another member's counts", () => {
+  const EVENT_NAMES = Object.keys(GROUP_EVENT_SCHEMAS);
 
-  await other.sendProgress({ bowCount: 777, meditationMin: 53, targetMet: true });
-  await other.postNote();
-  await Promise.all(eventNames.map((name) => subscription.waitForEvent(name)));
+  let reader;
+  let other;
+  let subscription;
+  beforeEach(async () => {
+    [reader, other] = await createMembers(server, 2);
+    await reader.sendProgress({ bowCount: 100 });
+    subscription = await subscribeUser(server, reader);
+    await other.sendProgress({ bowCount: 777, meditationMin: 53, targetMet: true });
+    await other.postNote();
+  });
 
-  const values = listLeafValues([
-    await reader.getGroup(),
-    await joinGroup(reader, reader.groupId),
-    await reader.postNote(),
-    await reader.blockMember(other),
-    await reader.sendRequest("GET", "/groups"),
-    await reader.sendRequest("GET", "/blocks"),
-    await subscription.signOutAndListEvents(...eventNames),
-  ]);
-  expect(values).toContain(877);
-  expect(values).not.toContain(777);
-  expect(values).not.toContain(53);
+  function expectOnlyGroupTotal(payloads: unknown[]) {
+    const values = listLeafValues(payloads);
+    expect(values).toContain(877);
+    expect(values).not.toContain(777);
+    expect(values).not.toContain(53);
+  }
+
+  test("are in no response", async () => {
+    expectOnlyGroupTotal([
+      await reader.getGroup(),
+      await joinGroup(reader, reader.groupId),
+      await reader.postNote(),
+      await reader.blockMember(other),
+      await reader.sendRequest("GET", "/groups"),
+      await reader.sendRequest("GET", "/blocks"),
+    ]);
+  });
+
+  test("are in no event", async () => {
+    await Promise.all(EVENT_NAMES.map((name) => subscription.waitForEvent(name)));
+
+    expectOnlyGroupTotal(await subscription.signOutAndListEvents(...EVENT_NAMES));
+  });
 });
 
 test("the group detail has exactly the fields of the contract", async () => {

@@ -10,14 +10,17 @@ function triggerControl(name: "bow" | "note") {
   return fetch(`${server.issuerUrl}/dev/groups/${name}`, { method: "POST" });
 }
 
-test("seeds groups of every kind with together-days, and gathering badges", async () => {
+test("seeds groups of every kind, each with together-days", async () => {
   const { body } = await server.sendRequest("GET", "/groups");
 
   expect(new Set(body.joinable.map(({ kind }) => kind))).toEqual(
     new Set(["daily-any", "silent", "badge"]),
   );
   expect(body.joinable.filter(({ togetherDays }) => togetherDays === 0)).toEqual([]);
-  expect(body.gathering).toHaveLength(3);
+});
+
+test("seeds badges that are gathering holders", async () => {
+  expect((await server.sendRequest("GET", "/groups")).body.gathering).toHaveLength(3);
 });
 
 test.each(["2027-03-10T03:00:00Z", "2027-03-11T03:00:00Z", "2027-06-01T03:00:00Z"])(
