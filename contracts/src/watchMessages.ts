@@ -49,6 +49,10 @@ export const watchMessageSchema = z.discriminatedUnion("type", [
       .min(0)
       .max(MAX_MEDITATION_MIN * 60),
     volume: z.int().min(0).max(MAX_VOLUME),
+    /** True when the meditation is already in progress. */
+    isRepeat: z.boolean().default(false),
+    /** The `isPlaying` that the watch last received for `sessionId`. */
+    wasPlaying: z.boolean().default(false),
   }),
   messageSchema.extend({
     type: z.literal("meditationVolumeChanged"),

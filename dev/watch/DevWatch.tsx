@@ -122,7 +122,7 @@ export function DevWatch({ link, clock }: DevWatchProps) {
           ]}
         />
         <LinkControls link={link} />
-        <TimeControls host={host} link={link} />
+        <TimeControls host={host} />
       </View>
     </View>
   );

@@ -17,7 +17,19 @@ export const MEDITATION_SCENARIOS: Scenarios = {
     startMeditating(watch, 90);
     watch.tickAfter(55 * MINUTE_MS);
     watch.setPhoneReachable(true);
-    watch.tickAfter(10 * MINUTE_MS);
+    watch.tickAfter(1000);
+    receivePlaybackStatus(watch, false);
+    [MINUTE_MS, 10 * MINUTE_MS].forEach((durationMs) => watch.tickAfter(durationMs));
+  },
+  "meditation-phone-killed"(watch) {
+    watch.setPhoneReachable(true);
+    startMeditating(watch, 20);
+    receivePlaybackStatus(watch, true);
+    [9999, 1, 10_000].forEach((durationMs) => watch.tickAfter(durationMs));
+    receivePlaybackStatus(watch, true, createSequentialId(999));
+    watch.tickAfter(10_000);
+    receivePlaybackStatus(watch, true);
+    watch.tickAfter(10_000);
   },
   "meditation-sound"(watch) {
     watch.setPhoneReachable(true);

@@ -1,9 +1,7 @@
-import { MAX_VOLUME } from "@hapjang/contracts/limits";
-
-import { clamp } from "./clamp";
-import { type ClockReading, formatOffsetDateTime, SECOND_MS } from "./clock";
+import { type ClockReading, formatOffsetDateTime } from "./clock";
 import { chainTransition, createTransition, playFeedback, type Transition } from "./effects";
 import type { WatchButton } from "./events";
+import { sendStart } from "./meditationSound";
 import {
   createMeditationTimer,
   getActualSec,
@@ -13,21 +11,15 @@ import {
 import { enqueueMessage, sendLiveMessage } from "./outbox";
 import type { WatchState } from "./state";
 
-const VOLUME_PER_CROWN_STEP = 5;
-const VOLUME_DISPLAY_MS = 2 * SECOND_MS;
-
 export function startMeditation(state: WatchState, id: string, clock: ClockReading): Transition {
   const meditation = createMeditationTimer(id, state.plannedMin, clock);
-  return sendLiveMessage(
-    { ...state, meditation, isConfirmingEnd: false, page: { name: "home" } },
-    {
-      type: "meditationStarted",
-      sessionId: id,
-      plannedMin: meditation.plannedMin,
-      remainingSec: getRemainingSec(meditation, clock),
-      volume: state.volume,
-    },
-  );
+  const started: WatchState = {
+    ...state,
+    meditation,
+    isConfirmingEnd: false,
+    page: { name: "home" },
+  };
+  return sendStart(started, meditation, { isRepeat: false }, clock);
 }
 
 export function handleMeditationButton(
@@ -48,19 +40,6 @@ export function handleMeditationButton(
     default:
       return createTransition(state);
   }
-}
-
-export function adjustVolume(
-  state: WatchState,
-  timer: MeditationTimer,
-  stepCount: number,
-  clock: ClockReading,
-): Transition {
-  const volume = clamp(state.volume + stepCount * VOLUME_PER_CROWN_STEP, 0, MAX_VOLUME);
-  return sendLiveMessage(
-    { ...state, volume, volumeVisibleUntilMonotonicMs: clock.monotonicMs + VOLUME_DISPLAY_MS },
-    { type: "meditationVolumeChanged", sessionId: timer.id, volume },
-  );
 }
 
 export function completeMeditationIfDue(state: WatchState, clock: ClockReading): Transition {

@@ -1,6 +1,7 @@
 import { isPaused } from "./bowSession";
 import type { ClockReading } from "./clock";
 import { chainTransition, createTransition, type Transition } from "./effects";
+import { updatePlaybackStatus } from "./meditationSound";
 import { decodePhoneMessage } from "./messageCodec";
 import { acknowledgeMessage, resendOutbox, sendLiveMessage } from "./outbox";
 import { mergePhoneProfiles } from "./profiles";
@@ -41,11 +42,7 @@ export function handlePhoneMessage(
         clock,
       );
     case "playbackStatusChanged":
-      return createTransition(
-        state.meditation?.id === message.sessionId
-          ? { ...state, meditation: { ...state.meditation, isPlaying: message.isPlaying } }
-          : state,
-      );
+      return createTransition(updatePlaybackStatus(state, message));
   }
 }
 

@@ -5,7 +5,8 @@ import type { ClockReading } from "./clock";
 import { chainTransition, createTransition, type Transition, type WatchEffect } from "./effects";
 import type { WatchButton, WatchEvent } from "./events";
 import { endBowSessionIfIdle, handleReviewButton } from "./idleFlow";
-import { adjustVolume, completeMeditationIfDue, handleMeditationButton } from "./meditationFlow";
+import { completeMeditationIfDue, handleMeditationButton } from "./meditationFlow";
+import { adjustVolume, repeatStartIfDue } from "./meditationSound";
 import type { WatchOrientation } from "./motion/sample";
 import { resendOutboxIfDue } from "./outbox";
 import { handlePageButton, handlePageCrown, showPage } from "./pageFlow";
@@ -69,7 +70,9 @@ function handleEvent(state: WatchState, event: WatchEvent, clock: ClockReading):
     case "messageReceived":
       return handlePhoneMessage(state, event.text, clock);
     case "ticked":
-      return resendOutboxIfDue(state, clock);
+      return chainTransition(resendOutboxIfDue(state, clock), (next) =>
+        repeatStartIfDue(next, clock),
+      );
   }
 }
 

@@ -52,6 +52,9 @@ export interface WatchState extends StoredState {
   calibration: { profileId: string; recognizer: CalibrationState } | null;
   isConfirmingEnd: boolean;
   volumeVisibleUntilMonotonicMs: number;
+  lastStartMonotonicMs: number;
+  /** The `meditationStarted` messages since the phone last reported its playback status. */
+  unansweredStartCount: number;
   isPhoneReachable: boolean;
   lastTransferMonotonicMs: number;
 }
@@ -74,6 +77,8 @@ export const INITIAL_WATCH_STATE: WatchState = {
   calibration: null,
   isConfirmingEnd: false,
   volumeVisibleUntilMonotonicMs: 0,
+  lastStartMonotonicMs: 0,
+  unansweredStartCount: 0,
   isPhoneReachable: false,
   lastTransferMonotonicMs: 0,
 };

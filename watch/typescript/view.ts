@@ -1,12 +1,10 @@
 import { type BowSessionState, isReviewingPrompts } from "./bowSession";
-import { type ClockReading, SECOND_MS } from "./clock";
+import type { ClockReading } from "./clock";
+import { isSoundMissing } from "./meditationSound";
 import { getDeadlineMonotonicMs, getRemainingSec, type MeditationTimer } from "./meditationTimer";
 import { getActiveProfile } from "./profiles";
 import type { Page, WatchState } from "./state";
 import { computeTodayTotal } from "./today";
-
-/** The time that a reachable phone has to confirm playback before "No sound" shows. */
-const PLAYBACK_TIMEOUT_MS = 3 * SECOND_MS;
 
 export type WatchScreen =
   | { name: "home"; todayCount: number }
@@ -94,14 +92,12 @@ function getMeditationScreen(
   if (state.isConfirmingEnd) {
     return { name: "meditationEndConfirmation", remainingSec };
   }
-  const isAwaitingPlayback =
-    state.isPhoneReachable && clock.monotonicMs - timer.startMonotonicMs < PLAYBACK_TIMEOUT_MS;
   const isVolumeVisible =
     state.volume === 0 || clock.monotonicMs < state.volumeVisibleUntilMonotonicMs;
   return {
     name: "meditation",
     remainingSec,
-    isSoundMissing: !timer.isPlaying && !isAwaitingPlayback,
+    isSoundMissing: isSoundMissing(state, timer, clock),
     volume: isVolumeVisible ? state.volume : null,
   };
 }

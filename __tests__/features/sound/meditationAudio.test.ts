@@ -7,6 +7,7 @@ import {
   measurePeak,
 } from "../../support/audioAnalysis";
 import { renderMeditation } from "../../support/renderMeditation";
+import { startTestApp } from "../../support/startTestApp";
 import { pressButtons } from "../../support/testWatch";
 
 const SILENT_MIX = { layers: [], endRepeats: 1 };
@@ -87,6 +88,21 @@ describe("a call from minute 5 to minute 7 of 8", () => {
     expect(measurePeak(getSamples(audio, 301))).toBe(0);
     expect(vibrationTimesSec).toEqual([480]);
   });
+});
+
+test("reopening a killed app returns the end chime on time, with no second start chime", async () => {
+  function reopenApp({ services }) {
+    services.isForeground.setState(true);
+    return startTestApp(services);
+  }
+
+  const { audio } = await renderMeditation({
+    plannedMin: 1,
+    mix: SILENT_MIX,
+    actions: { 3: ({ stop }) => stop(), 6: reopenApp },
+  });
+
+  expect(findStrikeTimesSec(audio)).toEqual([0, 60]);
 });
 
 test("keeps the end chime at the deadline when the audio clock stalls for 5 s", async () => {

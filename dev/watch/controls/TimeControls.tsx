@@ -1,15 +1,18 @@
 import { SECOND_MS } from "../../../watch/typescript/clock";
-import type { FakeWatchLink } from "../../fakes/FakeWatchLink";
 import type { WatchHost } from "../WatchHost";
 import { ControlGroup } from "./ControlGroup";
-import { skipMeditation } from "./skipMeditation";
 
-export function TimeControls({ host, link }: { host: WatchHost; link: FakeWatchLink }) {
+/** A skip leaves this much of a meditation, so that its end chime is heard. */
+const MIN_REMAINING_SEC = 3;
+
+export function TimeControls({ host }: { host: WatchHost }) {
   const { activity, screen } = host.getView();
   const isBowing = activity === "bowing";
   const isDisabled = !host.isRunning() || (!isBowing && screen.name !== "meditation");
+  const maxSkipSec =
+    screen.name === "meditation" ? Math.max(screen.remainingSec - MIN_REMAINING_SEC, 0) : Infinity;
   const skipTime = (durationSec: number) =>
-    isBowing ? host.skipTime(durationSec * SECOND_MS) : skipMeditation(host, link, durationSec);
+    host.skipTime(Math.min(durationSec, maxSkipSec) * SECOND_MS);
   return (
     <ControlGroup
       title="Time"

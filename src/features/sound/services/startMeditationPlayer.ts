@@ -13,8 +13,6 @@ import { getRemainingSec } from "./playerState";
 import type { SoundPlayer } from "./startSoundPlayer";
 
 const DEADLINE_CHECK_INTERVAL_MS = 500;
-/** A start command that arrives later than this joins a meditation in progress, with no chime. */
-const MAX_START_CHIME_DELAY_SEC = 10;
 
 interface MeditationPlayerOptions {
   soundPlayer: SoundPlayer;
@@ -56,11 +54,18 @@ export function startMeditationPlayer({
     }
   }
 
+  function restartDeadlineTimer() {
+    clearInterval(deadlineTimer);
+    deadlineTimer = setInterval(checkDeadline, DEADLINE_CHECK_INTERVAL_MS);
+  }
+
   function startSession({
     sessionId,
     plannedMin,
     remainingSec,
     volume,
+    isRepeat,
+    wasPlaying,
   }: MessageOfType<"meditationStarted">) {
     const meditation = {
       sessionId,
@@ -77,12 +82,13 @@ export function startMeditationPlayer({
         soundPlayer.updateMeditation(meditation);
       }
       reportPlaybackStatus();
+    } else if (isRepeat) {
+      restartDeadlineTimer();
+      soundPlayer.joinMeditation(meditation, { wasPlaying });
+      reportPlaybackStatus();
     } else {
-      clearInterval(deadlineTimer);
-      deadlineTimer = setInterval(checkDeadline, DEADLINE_CHECK_INTERVAL_MS);
-      soundPlayer.startMeditation(meditation, {
-        hasStartChime: plannedMin * 60 - remainingSec <= MAX_START_CHIME_DELAY_SEC,
-      });
+      restartDeadlineTimer();
+      soundPlayer.startMeditation(meditation);
     }
   }
 

@@ -35,8 +35,13 @@ export interface SoundPlayer extends Observable<PlayerState> {
   pause(): void;
   auditionLayer(key: LayerKey): void;
   auditionChime(key: ChimeKey): void;
-  /** Plays `meditation` in place of the current sound. */
-  startMeditation(meditation: Meditation, options: { hasStartChime: boolean }): void;
+  /** Plays the start chime and `meditation` in place of the current sound. */
+  startMeditation(meditation: Meditation): void;
+  /**
+   * Adopts a `meditation` in progress, with no start chime. On a silent phone it plays only if
+   * `wasPlaying`, and only once the app is in the foreground.
+   */
+  joinMeditation(meditation: Meditation, options: { wasPlaying: boolean }): void;
   /** Applies a new volume or deadline. */
   updateMeditation(meditation: Meditation): void;
   /** Moves the end chime back to the deadline if the audio clock has stalled. */
@@ -111,6 +116,14 @@ export function startSoundPlayer(options: SoundPlayerOptions): SoundPlayer {
     }, failureStatus);
   }
 
+  function joinMeditation(meditation: Meditation, { wasPlaying }: { wasPlaying: boolean }) {
+    if (isSoundOn(getState().status) || (wasPlaying && options.isForeground.getState())) {
+      playMix(meditation);
+    } else {
+      setState({ status: wasPlaying ? "failed" : "stopped", meditation });
+    }
+  }
+
   function silence(status: SilentStatus) {
     setStatus(status);
     if (status === "interrupted") {
@@ -161,7 +174,9 @@ export function startSoundPlayer(options: SoundPlayerOptions): SoundPlayer {
 
   function handleForegroundChange(isForeground: boolean) {
     const { status, meditation } = getState();
-    if (isForeground && meditation && status === "failed") {
+    // A suspended app can resume after the deadline, before its timers have ended the meditation.
+    const isMeditating = meditation !== null && getRemainingSec(meditation, clock) > 0;
+    if (isForeground && isMeditating && status === "failed") {
       playMix(meditation);
     } else if (!isForeground && !meditation && isSoundOn(status)) {
       silence("stopped");
@@ -179,7 +194,8 @@ export function startSoundPlayer(options: SoundPlayerOptions): SoundPlayer {
     pause: () => silence("stopped"),
     auditionLayer: (key) => host.getEngine()?.auditionLayer(key),
     auditionChime,
-    startMeditation: playMix,
+    startMeditation: (meditation) => playMix(meditation, { hasStartChime: true }),
+    joinMeditation,
     updateMeditation(meditation) {
       setState({ ...getState(), meditation });
       syncEngine();

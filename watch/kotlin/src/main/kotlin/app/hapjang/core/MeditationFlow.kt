@@ -1,12 +1,9 @@
 package app.hapjang.core
 
-private const val VOLUME_PER_CROWN_STEP = 5
-private const val VOLUME_DISPLAY_MS = 2 * SECOND_MS
-
 internal fun WatchState.startMeditation(id: String, clock: ClockReading): Transition {
     val timer = MeditationTimer(id, clock.epochMs, clock.monotonicMs, clock.utcOffsetMin, plannedMin)
     return copy(meditation = timer, isConfirmingEnd = false, page = Page.Home)
-        .sendLiveMessage(LiveMessage.MeditationStarted(id, plannedMin, timer.getRemainingSec(clock), volume))
+        .sendStart(timer, isRepeat = false, clock)
 }
 
 internal fun WatchState.handleMeditationButton(
@@ -19,12 +16,6 @@ internal fun WatchState.handleMeditationButton(
     WatchButton.NO -> Transition(copy(isConfirmingEnd = false))
     WatchButton.YES -> if (isConfirmingEnd) endEarly(timer, clock) else Transition(this)
     else -> Transition(this)
-}
-
-internal fun WatchState.adjustVolume(timer: MeditationTimer, stepCount: Int, clock: ClockReading): Transition {
-    val nextVolume = (volume + stepCount * VOLUME_PER_CROWN_STEP).coerceIn(0, MAX_VOLUME)
-    return copy(volume = nextVolume, volumeVisibleUntilMonotonicMs = clock.monotonicMs + VOLUME_DISPLAY_MS)
-        .sendLiveMessage(LiveMessage.MeditationVolumeChanged(timer.id, nextVolume))
 }
 
 internal fun WatchState.completeMeditationIfDue(clock: ClockReading): Transition {

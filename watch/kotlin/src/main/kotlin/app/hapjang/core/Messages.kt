@@ -49,8 +49,14 @@ internal sealed class LiveMessage : WatchMessage() {
 
     @Serializable
     @SerialName("meditationStarted")
-    data class MeditationStarted(val sessionId: String, val plannedMin: Int, val remainingSec: Int, val volume: Int) :
-        LiveMessage()
+    data class MeditationStarted(
+        val sessionId: String,
+        val plannedMin: Int,
+        val remainingSec: Int,
+        val volume: Int,
+        val isRepeat: Boolean,
+        val wasPlaying: Boolean,
+    ) : LiveMessage()
 
     @Serializable
     @SerialName("meditationVolumeChanged")

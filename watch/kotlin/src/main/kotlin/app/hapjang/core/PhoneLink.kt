@@ -24,6 +24,3 @@ internal fun WatchState.handlePhoneMessage(text: String, clock: ClockReading): T
     }
 
 internal fun WatchState.sendBowingStatus(): Transition = sendLiveMessage(LiveMessage.BowingStatusChanged(isBowing))
-
-private fun WatchState.updatePlaybackStatus(message: PhoneMessage.PlaybackStatusChanged): WatchState =
-    if (meditation?.id == message.sessionId) copy(meditation = meditation.copy(isPlaying = message.isPlaying)) else this

@@ -34,7 +34,7 @@ private fun WatchState.handleEvent(event: WatchEvent, clock: ClockReading): Tran
     is WatchEvent.OrientationChanged -> Transition(changeOrientation(event.orientation))
     is WatchEvent.LinkChanged -> handleLinkChange(event.isPhoneReachable, clock)
     is WatchEvent.MessageReceived -> handlePhoneMessage(event.text, clock)
-    WatchEvent.Ticked -> resendOutboxIfDue(clock)
+    WatchEvent.Ticked -> resendOutboxIfDue(clock).chain { it.repeatStartIfDue(clock) }
 }
 
 private fun WatchState.handleButton(button: WatchButton, newId: String, clock: ClockReading): Transition = when {

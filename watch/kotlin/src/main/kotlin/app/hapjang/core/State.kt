@@ -53,6 +53,9 @@ internal data class WatchState(
     val calibration: ActiveCalibration? = null,
     val isConfirmingEnd: Boolean = false,
     val volumeVisibleUntilMonotonicMs: Long = 0,
+    val lastStartMonotonicMs: Long = 0,
+    /** The `meditationStarted` messages since the phone last reported its playback status. */
+    val unansweredStartCount: Int = 0,
     val isPhoneReachable: Boolean = false,
     val lastTransferMonotonicMs: Long = 0,
 )

@@ -2,9 +2,6 @@ package app.hapjang.core
 
 import kotlinx.serialization.Serializable
 
-/** The time that a reachable phone has to confirm playback before "No sound" shows. */
-private const val PLAYBACK_TIMEOUT_MS = 3 * SECOND_MS
-
 enum class WatchActivity { NONE, BOWING, CALIBRATING, MEDITATING }
 
 /** Everything that a host reads from the state. */
@@ -61,11 +58,10 @@ private fun getReviewScreen(session: BowSessionState): WatchScreen =
 private fun WatchState.getMeditationScreen(timer: MeditationTimer, clock: ClockReading): WatchScreen {
     val remainingSec = timer.getRemainingSec(clock)
     if (isConfirmingEnd) return WatchScreen.MeditationEndConfirmation(remainingSec)
-    val isAwaitingPlayback = isPhoneReachable && clock.monotonicMs - timer.startMonotonicMs < PLAYBACK_TIMEOUT_MS
     val isVolumeVisible = volume == 0 || clock.monotonicMs < volumeVisibleUntilMonotonicMs
     return WatchScreen.Meditation(
         remainingSec = remainingSec,
-        isSoundMissing = !timer.isPlaying && !isAwaitingPlayback,
+        isSoundMissing = isSoundMissing(timer, clock),
         volume = volume.takeIf { isVolumeVisible },
     )
 }
