@@ -1,6 +1,8 @@
 import { existsSync, readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
+import { findCaptures } from "../support/findCaptures";
+
 export const ROOT_DIRECTORY = path.join(__dirname, "../..");
 export const APP_MODULES = ["app", "wear"];
 
@@ -12,14 +14,12 @@ export function readManifest(moduleName: string): string {
   return readProjectFile(`android/${moduleName}/src/main/AndroidManifest.xml`);
 }
 
-/** Returns the capture groups of each match, joined with "/". */
-export function findCaptures(text: string, pattern: RegExp): string[] {
-  return [...text.matchAll(pattern)].map((match) => match.slice(1).join("/"));
-}
-
 export function readSourceFiles(moduleName: string, extension: string) {
   const sourceDirectory = `android/${moduleName}/src/main`;
-  return readdirSync(path.join(ROOT_DIRECTORY, sourceDirectory), { recursive: true, encoding: "utf8" })
+  return readdirSync(path.join(ROOT_DIRECTORY, sourceDirectory), {
+    recursive: true,
+    encoding: "utf8",
+  })
     .filter((file) => file.endsWith(extension))
     .map((file) => ({ file, text: readProjectFile(`${sourceDirectory}/${file}`) }));
 }

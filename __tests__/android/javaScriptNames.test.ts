@@ -4,7 +4,8 @@ import { kebabCase } from "es-toolkit";
 
 import appConfig from "../../app.json";
 import { codegenConfig } from "../../package.json";
-import { findCaptures, listCopiedFonts, listResources, readProjectFile } from "./androidProject";
+import { findCaptures } from "../support/findCaptures";
+import { listCopiedFonts, listResources, readProjectFile } from "./androidProject";
 
 function readPhoneSource(file: string): string {
   return readProjectFile(`android/app/src/main/kotlin/app/hapjang/${file}`);
@@ -15,7 +16,9 @@ function readAdapterSource(file: string): string {
 }
 
 test("MainActivity renders the component that JavaScript registers", () => {
-  expect(readPhoneSource("MainActivity.kt")).toContain(`getMainComponentName(): String = "${appConfig.name}"`);
+  expect(readPhoneSource("MainActivity.kt")).toContain(
+    `getMainComponentName(): String = "${appConfig.name}"`,
+  );
 });
 
 test.each([
@@ -30,7 +33,10 @@ test.each([
 test.each(["createAudioOutput", "createWatchBridge"])(
   "MainApplication registers the TurboModule that %s imports",
   (adapterName) => {
-    const [specName] = findCaptures(readAdapterSource(`${adapterName}.android.ts`), /from "\.\/(Native\w+)"/g);
+    const [specName] = findCaptures(
+      readAdapterSource(`${adapterName}.android.ts`),
+      /from "\.\/(Native\w+)"/g,
+    );
 
     const source = readPhoneSource("MainApplication.kt");
 
@@ -47,7 +53,10 @@ test("the phone app has a font file for each family of the theme", () => {
 });
 
 test("the icon that notifications name exists", () => {
-  const [iconName] = findCaptures(readAdapterSource("notifeeNotifications.ts"), /smallIcon: "(\w+)"/g);
+  const [iconName] = findCaptures(
+    readAdapterSource("notifeeNotifications.ts"),
+    /smallIcon: "(\w+)"/g,
+  );
 
   expect(listResources("common")).toContain(`drawable/${iconName}`);
 });
@@ -55,11 +64,15 @@ test("the icon that notifications name exists", () => {
 test("the phone app receives the sign-in redirect", () => {
   const [scheme] = APPLE_APP_REDIRECT_URL.split(":");
 
-  expect(readProjectFile("android/app/build.gradle")).toContain(`"appAuthRedirectScheme", "${scheme}"`);
+  expect(readProjectFile("android/app/build.gradle")).toContain(
+    `"appAuthRedirectScheme", "${scheme}"`,
+  );
 });
 
 test("the watch's glyphs have the code points of the installed icon font", () => {
-  const source = readProjectFile("android/wear/src/main/kotlin/app/hapjang/wear/ui/components/WatchIcon.kt");
+  const source = readProjectFile(
+    "android/wear/src/main/kotlin/app/hapjang/wear/ui/components/WatchIcon.kt",
+  );
   const glyphNames = findCaptures(source, /(\w+)\(0x/g);
   const codePoints = findCaptures(source, /\((0x\w+)\)/g).map(Number);
 

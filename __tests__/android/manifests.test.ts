@@ -1,11 +1,17 @@
 import { difference } from "es-toolkit";
 
-import { APP_MODULES, findCaptures, listClassNames, readManifest, readProjectFile } from "./androidProject";
+import { findCaptures } from "../support/findCaptures";
+import { APP_MODULES, listClassNames, readManifest, readProjectFile } from "./androidProject";
 
-const dataLayerSource = readProjectFile("android/common/src/main/kotlin/app/hapjang/common/DataLayer.kt");
+const dataLayerSource = readProjectFile(
+  "android/common/src/main/kotlin/app/hapjang/common/DataLayer.kt",
+);
 
 function listDeclaredClasses(moduleName: string): string[] {
-  const [namespace] = findCaptures(readProjectFile(`android/${moduleName}/build.gradle`), /namespace = "(.+)"/g);
+  const [namespace] = findCaptures(
+    readProjectFile(`android/${moduleName}/build.gradle`),
+    /namespace = "(.+)"/g,
+  );
   return findCaptures(
     readManifest(moduleName),
     /(?:<(?:application|activity|service|receiver)\s+android:name|android:targetActivity)="(.+?)"/g,
@@ -14,7 +20,9 @@ function listDeclaredClasses(moduleName: string): string[] {
 
 describe.each(APP_MODULES)("the %s manifest", (moduleName) => {
   test("names exactly the module's application, activities, services and receivers", () => {
-    const components = listClassNames(moduleName).filter((name) => /(Application|Activity|Service|Receiver)$/.test(name));
+    const components = listClassNames(moduleName).filter((name) =>
+      /(Application|Activity|Service|Receiver)$/.test(name),
+    );
 
     expect(components).not.toEqual([]);
     expect(new Set(listDeclaredClasses(moduleName))).toEqual(new Set(components));
@@ -24,11 +32,15 @@ describe.each(APP_MODULES)("the %s manifest", (moduleName) => {
     const filterPaths = findCaptures(readManifest(moduleName), /android:path(?:Prefix)?="(.+?)"/g);
 
     expect(filterPaths).toHaveLength(2);
-    expect(difference(filterPaths, findCaptures(dataLayerSource, /_PATH\w* = "(.+)"/g))).toEqual([]);
+    expect(difference(filterPaths, findCaptures(dataLayerSource, /_PATH\w* = "(.+)"/g))).toEqual(
+      [],
+    );
   });
 
   test("excludes storage from backup and device transfer", () => {
-    expect(readManifest(moduleName)).toMatch(/allowBackup="false"\s+android:dataExtractionRules="@xml\/data_extraction_rules"/);
+    expect(readManifest(moduleName)).toMatch(
+      /allowBackup="false"\s+android:dataExtractionRules="@xml\/data_extraction_rules"/,
+    );
   });
 });
 

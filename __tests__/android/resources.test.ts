@@ -1,6 +1,7 @@
 import { difference, uniq } from "es-toolkit";
 
-import { APP_MODULES, findCaptures, listResources, readProjectFile, readSourceFiles } from "./androidProject";
+import { findCaptures } from "../support/findCaptures";
+import { APP_MODULES, listResources, readProjectFile, readSourceFiles } from "./androidProject";
 
 function findReferences(moduleName: string, extension: string, pattern: RegExp): string[] {
   return readSourceFiles(moduleName, extension).flatMap(({ text }) => findCaptures(text, pattern));
@@ -14,14 +15,18 @@ function expectAllDefined(references: string[], resources: string[]) {
 function readPlaceholdersByName(moduleName: string, valuesDirectory: string) {
   const text = readProjectFile(`android/${moduleName}/src/main/res/${valuesDirectory}/strings.xml`);
   const entries = [...text.matchAll(/<(string|plurals) name="(\w+)">(.+?)<\/\1>/gs)];
-  return Object.fromEntries(entries.map(([, , name, body]) => [name, uniq(findCaptures(body, /(%\d\$\w)/g)).sort()]));
+  return Object.fromEntries(
+    entries.map(([, , name, body]) => [name, uniq(findCaptures(body, /(%\d\$\w)/g)).sort()]),
+  );
 }
 
 describe.each(APP_MODULES)("the %s module", (moduleName) => {
   test("defines every resource that its manifest and other XML name", () => {
     // AppCompat defines the names that start with abc_.
     const pattern = /@(\w+)\/(?!abc_)([\w.]+)/g;
-    const references = [moduleName, "common"].flatMap((name) => findReferences(name, ".xml", pattern));
+    const references = [moduleName, "common"].flatMap((name) =>
+      findReferences(name, ".xml", pattern),
+    );
 
     expectAllDefined(references, [moduleName, "common"].flatMap(listResources));
   });

@@ -5,9 +5,9 @@ import { APPLE_APP_REDIRECT_URL } from "@hapjang/contracts/api/auth";
 
 import appConfig from "../../app.json";
 import packageJson from "../../package.json";
+import { findCaptures } from "../support/findCaptures";
 import {
   complicationTarget,
-  findMatches,
   IOS_DIRECTORY,
   listFiles,
   phoneTarget,
@@ -45,7 +45,7 @@ test("no file carries the name of React Native's template", () => {
 test.each([phoneTarget, watchTarget])("the $name scheme builds its target", ({ id, name }) => {
   const scheme = readText(path.join(PROJECT_DIRECTORY, `xcshareddata/xcschemes/${name}.xcscheme`));
 
-  expect(new Set(findMatches(scheme, /BlueprintIdentifier = "(\w+)"/g))).toEqual(new Set([id]));
+  expect(new Set(findCaptures(scheme, /BlueprintIdentifier = "(\w+)"/g))).toEqual(new Set([id]));
 });
 
 describe.each([
@@ -72,7 +72,7 @@ test("the watch app names the phone app as its companion", () => {
 test.each([watchTarget, complicationTarget])(
   "$name is entitled to the App Group that it opens",
   ({ entitlements, sourceText }) => {
-    const groupIds = findMatches(sourceText, /ApplicationGroupIdentifier: "(.+?)"/g);
+    const groupIds = findCaptures(sourceText, /ApplicationGroupIdentifier: "(.+?)"/g);
 
     expect(entitlements["com.apple.security.application-groups"]).toEqual(groupIds);
   },
@@ -96,7 +96,7 @@ test("the scene delegate that Info.plist names is a class of the phone app", () 
 test("the HealthKitStore provider that package.json names is a class of the phone app", () => {
   const className = packageJson.codegenConfig.ios.modulesProvider.HealthKitStore;
 
-  expect(findMatches(phoneTarget.sourceText, /@implementation (\w+)/g)).toContain(className);
+  expect(findCaptures(phoneTarget.sourceText, /@implementation (\w+)/g)).toContain(className);
 });
 
 test("the phone app mounts the component that index.js registers", () => {

@@ -1,14 +1,8 @@
 import { existsSync, readFileSync } from "node:fs";
 import path from "node:path";
 
-import {
-  findMatches,
-  IOS_DIRECTORY,
-  listFiles,
-  phoneTarget,
-  readText,
-  watchTarget,
-} from "./xcodeProject";
+import { findCaptures } from "../support/findCaptures";
+import { IOS_DIRECTORY, listFiles, phoneTarget, readText, watchTarget } from "./xcodeProject";
 
 const ICON_PACKAGE_DIRECTORY = path.join(
   IOS_DIRECTORY,
@@ -53,7 +47,7 @@ test("the watch app declares the fonts that it bundles", () => {
   );
 });
 
-test.each(findMatches(watchTarget.sourceText, /Font\.custom\("(.+?)"/g))(
+test.each(findCaptures(watchTarget.sourceText, /Font\.custom\("(.+?)"/g))(
   "a font of the watch app has the name %s",
   (fontName) => {
     // A font's name table is in big-endian UTF-16.
@@ -91,7 +85,7 @@ test("both images of the launch screen exist", () => {
   const storyboardName = `${phoneTarget.infoPlist.UILaunchStoryboardName}.storyboard`;
   const storyboard = readText(findResource(phoneTarget, storyboardName));
 
-  const imagePaths = findMatches(storyboard, / image="(\w+)"/g).flatMap((imageName) =>
+  const imagePaths = findCaptures(storyboard, / image="(\w+)"/g).flatMap((imageName) =>
     listAssetImagePaths(phoneTarget, `${imageName}.imageset`),
   );
 

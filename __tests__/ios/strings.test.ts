@@ -1,6 +1,7 @@
 import { mapValues, pickBy } from "es-toolkit";
 
-import { complicationTarget, findMatches, readText, targets, watchTarget } from "./xcodeProject";
+import { findCaptures } from "../support/findCaptures";
+import { complicationTarget, readText, targets, watchTarget } from "./xcodeProject";
 
 /** Throws on a line that is not an entry, since Xcode would reject the file. */
 function readStrings(target, language, tableName) {
@@ -13,13 +14,13 @@ function readStrings(target, language, tableName) {
 
 /** SwiftUI looks up an interpolated string under a key with `%@` in its place. */
 function listUsedKeys(sourceText) {
-  return findMatches(sourceText, /\b(?:Text\(|Label\(|localized:)\s*"([^"]+)"/g).map((literal) =>
+  return findCaptures(sourceText, /\b(?:Text\(|Label\(|localized:)\s*"([^"]+)"/g).map((literal) =>
     literal.replaceAll(/\\\(\w+\)/g, "%@"),
   );
 }
 
 function countPlaceholders(text) {
-  return findMatches(text, /(%(?:\d\$)?@)/g).length;
+  return findCaptures(text, /(%(?:\d\$)?@)/g).length;
 }
 
 describe.each([watchTarget, complicationTarget])("Localizable.strings of $name", (target) => {

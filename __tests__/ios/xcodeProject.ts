@@ -25,11 +25,6 @@ export function listFiles(directory) {
     });
 }
 
-/** Returns the first capture group of each match of the global `pattern`. */
-export function findMatches(text, pattern) {
-  return [...text.matchAll(pattern)].map((match) => match[1]);
-}
-
 const { objects, rootObject } = parseProject(
   readText(path.join(PROJECT_DIRECTORY, "project.pbxproj")),
 );
@@ -62,7 +57,8 @@ function readTarget(id) {
       .filter((phaseId) => objects[phaseId].isa === phaseType)
       .flatMap((phaseId) => objects[phaseId].files)
       .map((buildFileId) => objects[buildFileId].fileRef);
-  const listPaths = (phaseType) => listFileIds(phaseType).flatMap((fileId) => pathsById.get(fileId));
+  const listPaths = (phaseType) =>
+    listFileIds(phaseType).flatMap((fileId) => pathsById.get(fileId));
 
   const { buildSettings } = objects[buildConfigurationList].buildConfigurations
     .map((configurationId) => objects[configurationId])
