@@ -4,23 +4,17 @@ import { openSettings } from "../support/openSettings";
 import { renderApp } from "../support/renderApp";
 import { createTestServices } from "../support/startTestApp";
 
-test("opens the destination of the tap that launched the app", async () => {
-  const services = createTestServices();
-  services.notifications.pendingDestination.setState({ screen: "Account" });
+test.each(["Account", "History"])(
+  "opens %s when its notification launched the app",
+  async (name) => {
+    const services = createTestServices();
+    services.notifications.pendingDestination.setState({ screen: name });
 
-  await renderApp({ services });
+    await renderApp({ services });
 
-  expect(screen.getByRole("header", { name: "Account" })).toBeOnTheScreen();
-});
-
-test("opens a tab when the tap launched the app", async () => {
-  const services = createTestServices();
-  services.notifications.pendingDestination.setState({ screen: "History" });
-
-  await renderApp({ services });
-
-  expect(screen.getByRole("header", { name: "History" })).toBeOnTheScreen();
-});
+    expect(screen.getByRole("header", { name })).toBeOnTheScreen();
+  },
+);
 
 test("opens a tab from a screen above the tabs", async () => {
   const { notifications } = (await openSettings()).services;

@@ -2,13 +2,9 @@ import type { FakeServices } from "../../dev/fakes/createFakeServices";
 import { settingsStoreAtom } from "../../src/atoms/preferenceAtoms";
 import { formatOffsetDateTime } from "../../src/core/time/offsetDateTimes";
 import type { Settings } from "../../src/models/settings";
+import { flushPromises } from "./flushPromises";
 import { createTestServices, startTestApp } from "./startTestApp";
 import { pressButtons, recordBowSession, startTestWatch } from "./testWatch";
-
-/** Needs Jest's fake timers. */
-export async function flushPromises() {
-  await jest.advanceTimersByTimeAsync(0);
-}
 
 /** Starts the app's services and a watch. The app is open, on 10 March 2027 at 09:00 in Seoul. */
 export async function startNotificationPhone(

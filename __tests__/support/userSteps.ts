@@ -17,6 +17,10 @@ export function selectOption(name: string | RegExp) {
   return userEvent.press(screen.getByRole("radio", { name }));
 }
 
+export function setSwitch(name: string, isOn: boolean) {
+  return fireEventAsync(screen.getByRole("switch", { name }), "valueChange", isOn);
+}
+
 /** Replaces the text of the field labelled `label`. */
 export function fillField(label: string, text: string) {
   return userEvent.paste(screen.getByLabelText(label), text);

@@ -46,10 +46,17 @@ function setResponse(status: number, body: object | string = "") {
 }
 
 describe("a working server", () => {
-  test("receives the token and returns the response", async () => {
-    const requests = setResponse(200, { sessionCount: 3 });
+  test("has its response parsed", async () => {
+    setResponse(200, { sessionCount: 3 });
 
     expect(await client.sendRequest(getBackupSummaryEndpoint)).toEqual({ sessionCount: 3 });
+  });
+
+  test("receives the token", async () => {
+    const requests = setResponse(200, { sessionCount: 3 });
+
+    await client.sendRequest(getBackupSummaryEndpoint);
+
     expect(requests[0].headers.authorization).toBe("Bearer token");
   });
 

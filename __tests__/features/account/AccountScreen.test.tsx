@@ -2,45 +2,30 @@ import { act, fireEvent, screen, userEvent } from "@testing-library/react-native
 
 import { buildBowSession } from "../../../dev/samples/buildSessions";
 import { AccountScreen } from "../../../src/features/account/screens/AccountScreen";
+import { buildAccount } from "../../support/buildAccount";
 import { renderApp } from "../../support/renderApp";
+import { setUpFakeApi } from "../../support/setUpFakeApi";
 import { createTestServices } from "../../support/startTestApp";
-import { pressButton } from "../../support/userSteps";
+import { pressButton, setSwitch } from "../../support/userSteps";
 
-const ACCOUNT = {
-  uid: crypto.randomUUID(),
-  provider: "google",
-  nickname: null,
-  timeZone: "Asia/Seoul",
-  backupOn: true,
-  backupId: crypto.randomUUID(),
-  isSuspended: false,
-  createdAt: "2027-03-10T00:00:00Z",
-};
+const ACCOUNT = buildAccount();
+const EMPTY_BACKUP_PAGE = { sessions: [], nextCursor: null };
 
-/** The status and body for each route. Any other route is unreachable. */
-let responses: Record<string, [number, object?]>;
-let fetchSpy: jest.SpyInstance;
+const api = setUpFakeApi();
 
 beforeEach(() => {
-  responses = {
-    "POST /auth/nonce": [200, { nonce: "nonce" }],
-    "POST /auth/session": [200, { token: "token", account: ACCOUNT }],
-    "DELETE /auth/session": [204],
-    "DELETE /account": [204],
-    "GET /backup": [200, { sessionCount: 0 }],
-    "DELETE /backup": [200, { ...ACCOUNT, backupOn: false, backupId: crypto.randomUUID() }],
-    "GET /backup/sessions": [200, { sessions: [], nextCursor: null }],
-    "PUT /backup/sessions": [204],
-  };
-  fetchSpy = jest.spyOn(globalThis, "fetch").mockImplementation(async (path, { method }) => {
-    const [status, body] = responses[`${method} ${path}`];
-    return { status, text: async () => JSON.stringify(body) ?? "" };
-  });
+  api.setResponse("POST /auth/nonce", { nonce: "nonce" });
+  api.setResponse("POST /auth/session", { token: "token", account: ACCOUNT });
+  api.setResponse("DELETE /auth/session");
+  api.setResponse("DELETE /account");
+  api.setResponse("GET /backup", { sessionCount: 0 });
+  api.setResponse("DELETE /backup", { ...ACCOUNT, backupOn: false, backupId: crypto.randomUUID() });
+  api.setResponse("GET /backup/sessions", EMPTY_BACKUP_PAGE);
+  api.setResponse("PUT /backup/sessions");
 });
-afterEach(() => fetchSpy.mockRestore());
 
 function countRequests(route: string) {
-  return fetchSpy.mock.calls.filter(([path, { method }]) => `${method} ${path}` === route).length;
+  return api.getRequestBodies(route).length;
 }
 
 async function openAccountScreen(credential = { provider: "google", idToken: "id-token" }) {
@@ -93,12 +78,12 @@ describe("signed out", () => {
   });
 
   test.each([
-    [401, "invalid_credential", /Sign-in didn’t finish/],
-    [400, "provider_disabled", /Try the other one/],
-    [503, "service_unavailable", /isn’t available right now/],
-    [400, "invalid_request", /Something went wrong/],
-  ])("explains a sign-in that failed with %i %s", async (status, code, message) => {
-    responses["POST /auth/session"] = [status, { error: { code, message: "" } }];
+    ["invalid_credential", /Sign-in didn’t finish/],
+    ["provider_disabled", /Try the other one/],
+    ["service_unavailable", /isn’t available right now/],
+    ["invalid_request", /Something went wrong/],
+  ])("explains a sign-in that failed with %s", async (code, message) => {
+    api.setError("POST /auth/session", code);
     await openAccountScreen();
 
     await pressButton("Sign in with Google");
@@ -117,7 +102,7 @@ describe("backup", () => {
   test("counts only the badges that depend on a record that is not backed up", async () => {
     const { sessionRepository } = await openAndSignIn();
     await screen.findByText("1 record is backed up");
-    delete responses["PUT /backup/sessions"];
+    api.setUnreachable("PUT /backup/sessions");
 
     await act(() => sessionRepository.importSessions([buildBowSession({ count: 33 })]));
 
@@ -125,14 +110,13 @@ describe("backup", () => {
   });
 
   test.each([
-    ["PUT /backup/sessions", "1 record is backed up"],
-    ["GET /backup/sessions", "This phone has everything in your backup"],
-  ])("can be retried after %s failed", async (route, expectedText) => {
-    const successResponse = responses[route];
-    delete responses[route];
+    ["PUT /backup/sessions", undefined, "1 record is backed up"],
+    ["GET /backup/sessions", EMPTY_BACKUP_PAGE, "This phone has everything in your backup"],
+  ])("can be retried after %s failed", async (route, successBody, expectedText) => {
+    api.setUnreachable(route);
     await openAndSignIn();
     await screen.findByText(/didn’t finish/);
-    responses[route] = successResponse;
+    api.setResponse(route, successBody);
 
     await pressButton("Try again");
 
@@ -140,7 +124,7 @@ describe("backup", () => {
   });
 
   test("says that new records stay on this phone when it is full", async () => {
-    responses["PUT /backup/sessions"] = [409, { error: { code: "backup_full", message: "" } }];
+    api.setError("PUT /backup/sessions", "backup_full");
 
     await openAndSignIn();
 
@@ -150,7 +134,7 @@ describe("backup", () => {
 
   test("turns off only after a confirmation", async () => {
     await openAndSignIn();
-    fireEvent(screen.getByRole("switch", { name: "Back up my records" }), "valueChange", false);
+    await setSwitch("Back up my records", false);
     expect(countRequests("DELETE /backup")).toBe(0);
 
     await pressButton("Turn off");
@@ -162,17 +146,24 @@ describe("backup", () => {
 });
 
 describe("the nickname", () => {
-  test("is sent trimmed and then shown", async () => {
-    responses["PATCH /account"] = [200, { ...ACCOUNT, nickname: "Lotus" }];
+  beforeEach(() => {
+    api.setResponse("PATCH /account", { ...ACCOUNT, nickname: "Lotus" });
+  });
+
+  test("is sent trimmed", async () => {
     await openAndSignIn();
 
     await submitNickname(" Lotus ");
 
+    expect(api.getRequestBodies("PATCH /account")).toEqual([{ nickname: "Lotus" }]);
+  });
+
+  test("is shown once it is saved", async () => {
+    await openAndSignIn();
+
+    await submitNickname("Lotus");
+
     expect(await screen.findByRole("button", { name: /Lotus/ })).toBeOnTheScreen();
-    expect(fetchSpy).toHaveBeenCalledWith(
-      "/account",
-      expect.objectContaining({ body: '{"nickname":"Lotus"}' }),
-    );
   });
 
   test.each([
@@ -188,7 +179,7 @@ describe("the nickname", () => {
   });
 
   test("stays in its field when the server refuses it", async () => {
-    responses["PATCH /account"] = [422, { error: { code: "text_not_allowed", message: "" } }];
+    api.setError("PATCH /account", "text_not_allowed");
     await openAndSignIn();
 
     await submitNickname("Listed");
@@ -217,14 +208,20 @@ test("signs out after a confirmation", async () => {
   expect(await screen.findByRole("button", { name: "Sign in with Google" })).toBeOnTheScreen();
 });
 
-test("deletes the account after a confirmation and keeps the records", async () => {
-  await openAndSignIn();
-  await pressButton(/Delete account/);
+describe("a confirmed account deletion", () => {
+  beforeEach(async () => {
+    await openAndSignIn();
+    await pressButton(/Delete account/);
+    await pressButton("Delete for good");
+  });
 
-  await pressButton("Delete for good");
+  test("is reported", async () => {
+    expect(await screen.findByText("Your account has been deleted.")).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText("Your account has been deleted.")).toBeOnTheScreen();
-  expect(screen.getByText("1 record, 2 badges only on this phone")).toBeOnTheScreen();
+  test("keeps the records", async () => {
+    expect(await screen.findByText("1 record, 2 badges only on this phone")).toBeOnTheScreen();
+  });
 });
 
 test("sends one account deletion for a double tap", async () => {
@@ -251,7 +248,7 @@ test("keeps the account when its deletion is cancelled", async () => {
 test("opens by itself when a background request gets a 401", async () => {
   const { sessionRepository } = await openAndSignIn();
   await pressButton("Back");
-  responses["PUT /backup/sessions"] = [401];
+  api.setError("PUT /backup/sessions", "unauthenticated");
 
   await act(() => sessionRepository.addSession(buildBowSession({ count: 3 })));
 

@@ -3,9 +3,9 @@ import { act, screen } from "@testing-library/react-native";
 
 import { buildBowSession, buildMeditationSession } from "../../../dev/samples/buildSessions";
 import { sharedBadgeStoreAtom } from "../../../src/atoms/badgeAtoms";
-import { settingsStoreAtom } from "../../../src/atoms/preferenceAtoms";
 import { buildDailyBowSessions } from "../../support/buildRecords";
 import { renderApp } from "../../support/renderApp";
+import { saveSettings } from "../../support/saveSettings";
 import { createTestServices } from "../../support/startTestApp";
 import { pressButton } from "../../support/userSteps";
 
@@ -37,11 +37,7 @@ test("Today shows the next badge with the days to go", async () => {
 test("Today suggests no streak badge while the streak is hidden", async () => {
   const app = await renderApp({ sessions: buildDailyBowSessions("2027-03-10", 18) });
 
-  await act(() =>
-    app.store
-      .get(settingsStoreAtom)
-      .update((settings) => ({ ...settings, isStreakVisible: false })),
-  );
+  await saveSettings(app.store, { isStreakVisible: false });
 
   expect(screen.getByRole("button", { name: /Next badge/ })).toHaveTextContent(/Renunciation Day/);
 });
@@ -93,12 +89,19 @@ test("says so when every badge is earned", async () => {
 });
 
 describe("the detail sheet", () => {
-  test("says how a badge is earned and how far along it is", async () => {
-    await openBadges([buildBowSession()]);
+  test("says how a badge is earned", async () => {
+    await openBadges();
 
     await pressButton("3,000 bows");
 
     expect(screen.getByText("Make 3,000 bows in all.")).toBeOnTheScreen();
+  });
+
+  test("shows the progress of a locked badge", async () => {
+    await openBadges([buildBowSession()]);
+
+    await pressButton("3,000 bows");
+
     expect(screen.getByText("108 of 3,000 bows · likely on Apr 6")).toBeOnTheScreen();
   });
 

@@ -1,5 +1,6 @@
 import { buildBowSession } from "../../../dev/samples/buildSessions";
-import { flushPromises, startNotificationPhone } from "../../support/notificationPhone";
+import { flushPromises } from "../../support/flushPromises";
+import { startNotificationPhone } from "../../support/notificationPhone";
 import { createTestServices } from "../../support/startTestApp";
 import { pressButtons } from "../../support/testWatch";
 

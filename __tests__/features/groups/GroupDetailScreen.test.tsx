@@ -7,14 +7,15 @@ import {
   buildNote,
 } from "../../../dev/samples/buildGroups";
 import { accountSessionAtom } from "../../../src/atoms/accountAtoms";
-import { ACCOUNT, openJoinedGroup, setUpFakeApi } from "../../support/groupScreens";
+import { ACCOUNT, openJoinedGroup } from "../../support/groupScreens";
 import { renderApp } from "../../support/renderApp";
 import { reopenAppAt } from "../../support/reopenAppAt";
+import { setUpFakeApi } from "../../support/setUpFakeApi";
 import { fillField, pressButton } from "../../support/userSteps";
 
-const self = buildMember("Still Water", { uid: ACCOUNT.uid, streak: 0, metToday: false });
+const ownMember = buildMember("Still Water", { uid: ACCOUNT.uid, streak: 0, metToday: false });
 const lotus = buildMember("Lotus");
-const GROUP = buildGroupDetail([lotus, self]);
+const GROUP = buildGroupDetail([lotus, ownMember]);
 const DETAIL_ROUTE = `GET /groups/${GROUP.id}`;
 const NOTE_ROUTE = `POST /groups/${GROUP.id}/notes`;
 const MEMBERSHIP_PATH = `/groups/${GROUP.id}/membership`;
@@ -77,7 +78,7 @@ test("lists the user before the other members", async () => {
 });
 
 test("takes a member's initial from the first letter, not from a leading emoji", async () => {
-  setGroup({ members: [buildMember("🇰🇷 연꽃"), self] });
+  setGroup({ members: [buildMember("🇰🇷 연꽃"), ownMember] });
 
   await openJoinedGroup();
 
@@ -104,7 +105,7 @@ describe("the note box", () => {
 
   test("is disabled after a post, even when the refetch fails", async () => {
     await openJoinedGroup();
-    api.setResponse(NOTE_ROUTE, buildNote(self, "Slow today."));
+    api.setResponse(NOTE_ROUTE, buildNote(ownMember, "Slow today."));
     api.setError(DETAIL_ROUTE, "service_unavailable");
 
     await postNote("Slow today.");
@@ -225,14 +226,26 @@ describe("alerts", () => {
 });
 
 describe("the membership", () => {
-  test("ends after a confirmation, and the list shows again despite a draft", async () => {
-    await openJoinedGroup();
-    await fillField("Your note", "Slow");
+  async function leaveGroup() {
     api.setResponse(`DELETE ${MEMBERSHIP_PATH}`);
     api.setResponse("GET /groups", buildGroupList());
-
     await pressButton("Leave group");
     await pressButton("Leave");
+  }
+
+  test("ends after a confirmation", async () => {
+    await openJoinedGroup();
+
+    await leaveGroup();
+
+    expect(api.getRequestBodies(`DELETE ${MEMBERSHIP_PATH}`)).toHaveLength(1);
+  });
+
+  test("ends with a return to the list despite a draft", async () => {
+    await openJoinedGroup();
+    await fillField("Your note", "Slow");
+
+    await leaveGroup();
 
     expect(await screen.findByText("Practise in good company")).toBeOnTheScreen();
   });
@@ -252,12 +265,12 @@ describe("the membership", () => {
   });
 
   test("takes a new nickname after a moderator's reset", async () => {
-    setGroup({ members: [{ ...self, nickname: null }] });
+    setGroup({ members: [{ ...ownMember, nickname: null }] });
     await openJoinedGroup();
     api.setResponse("PATCH /account", { ...ACCOUNT, nickname: "Heron" });
     await pressButton(/Choose a nickname/);
     await fillField("Nickname", "Heron");
-    setGroup({ members: [{ ...self, nickname: "Heron" }] });
+    setGroup({ members: [{ ...ownMember, nickname: "Heron" }] });
 
     await pressButton("Save");
 

@@ -8,7 +8,8 @@ import {
   buildMember,
 } from "../../../dev/samples/buildGroups";
 import { buildBowSession } from "../../../dev/samples/buildSessions";
-import { ACCOUNT, openGroupsTab, setUpFakeApi, signIn } from "../../support/groupScreens";
+import { ACCOUNT, openGroupsTab, signIn } from "../../support/groupScreens";
+import { setUpFakeApi } from "../../support/setUpFakeApi";
 import { createTestServices } from "../../support/startTestApp";
 import { pressButton } from "../../support/userSteps";
 

@@ -6,15 +6,20 @@ import {
   buildMember,
   buildNote,
 } from "../../../dev/samples/buildGroups";
-import { ACCOUNT, openJoinedGroup, setUpFakeApi, signIn } from "../../support/groupScreens";
+import { ACCOUNT, openJoinedGroup, signIn } from "../../support/groupScreens";
 import { openSettings } from "../../support/openSettings";
+import { setUpFakeApi } from "../../support/setUpFakeApi";
 import { pressButton, pressRow, selectOption } from "../../support/userSteps";
 
-const self = buildMember("Still Water", { uid: ACCOUNT.uid });
+const ownMember = buildMember("Still Water", { uid: ACCOUNT.uid });
 const lotus = buildMember("Lotus");
 const NOTE = buildNote(lotus, "Buy my cushions.");
-const GROUP = buildGroupDetail([lotus, self], { notes: [NOTE] });
-const GROUP_AFTER_BLOCK = { ...GROUP, members: [{ ...lotus, isBlocked: true }, self], notes: [] };
+const GROUP = buildGroupDetail([lotus, ownMember], { notes: [NOTE] });
+const GROUP_AFTER_BLOCK = {
+  ...GROUP,
+  members: [{ ...lotus, isBlocked: true }, ownMember],
+  notes: [],
+};
 const DETAIL_ROUTE = `GET /groups/${GROUP.id}`;
 
 const api = setUpFakeApi();

@@ -1,5 +1,6 @@
 import { buildBowSession, buildMeditationSession } from "../../../dev/samples/buildSessions";
 import { healthPermissionAtom } from "../../../src/features/health/atoms";
+import { flushPromises } from "../../support/flushPromises";
 import { startTestApp } from "../../support/startTestApp";
 import { pressButtons, startTestWatch } from "../../support/testWatch";
 
@@ -10,19 +11,15 @@ const bowSession = buildBowSession({ startedAt: "2027-03-10T05:00:00+09:00", dur
 
 let app, healthStore;
 
-function finishPendingWork() {
-  return jest.advanceTimersByTimeAsync(0);
-}
-
 async function addSession(session) {
   await app.sessionRepository.addSession(session);
-  await finishPendingWork();
+  await flushPromises();
 }
 
 async function reopenApp() {
   app.services.isForeground.setState(false);
   app.services.isForeground.setState(true);
-  await finishPendingWork();
+  await flushPromises();
 }
 
 function listHealthEntries() {
@@ -33,7 +30,7 @@ beforeEach(async () => {
   app = await startTestApp();
   healthStore = app.services.healthStore;
   jest.spyOn(healthStore, "requestAccess");
-  await finishPendingWork();
+  await flushPromises();
 });
 
 test("writes a bow session as a workout", async () => {
@@ -57,7 +54,7 @@ test("writes 23 mindful minutes for 30 planned minutes ended at 23:00", async ()
   watch.skipTime(23 * MINUTE_MS);
 
   pressButtons(watch, "finish", "yes");
-  await finishPendingWork();
+  await flushPromises();
 
   const [{ type, startMs, endMs }] = listHealthEntries();
   expect([type, endMs - startMs]).toEqual(["mindfulness", 23 * MINUTE_MS]);
@@ -67,7 +64,7 @@ test("deletes the entry of a deleted session", async () => {
   await addSession(bowSession);
 
   await app.sessionRepository.deleteSession(bowSession.id);
-  await finishPendingWork();
+  await flushPromises();
 
   expect(listHealthEntries()).toEqual([]);
 });
@@ -79,7 +76,7 @@ test("retries a failed write after a restart", async () => {
   healthStore.shouldFailWrites = false;
 
   await startTestApp(app.services);
-  await finishPendingWork();
+  await flushPromises();
 
   expect(listHealthEntries()).toHaveLength(1);
 });
@@ -122,7 +119,7 @@ describe("the permission request", () => {
     await app.sessionRepository.restoreSessions([bowSession]);
 
     await app.sessionRepository.deleteSession(bowSession.id);
-    await finishPendingWork();
+    await flushPromises();
 
     expect(healthStore.requestAccess).not.toHaveBeenCalled();
   });

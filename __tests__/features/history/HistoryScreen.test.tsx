@@ -68,12 +68,14 @@ describe("the calendar", () => {
     expect(listDayHeadings()).toEqual(["Friday, February 12"]);
   });
 
-  test("disables future days and months", async () => {
-    await renderHistory({ sessions: [buildBowSession()] });
+  test.each(["Thursday, March 11", "Next month"])(
+    "disables %s, which is in the future",
+    async (name) => {
+      await renderHistory({ sessions: [buildBowSession()] });
 
-    expect(screen.getByRole("button", { name: "Thursday, March 11" })).toBeDisabled();
-    expect(screen.getByRole("button", { name: "Next month" })).toBeDisabled();
-  });
+      expect(screen.getByRole("button", { name })).toBeDisabled();
+    },
+  );
 
   test("reaches a session that is dated tomorrow after a flight west", async () => {
     const services = createTestServices();

@@ -62,19 +62,26 @@ test("counts all of that day's meditation towards the daily 15 minutes", async (
   expect(screen.getByText("12 of 15 min")).toBeOnTheScreen();
 });
 
-describe("acceptance check 6", () => {
-  test("a session of 108 edited to 50 shows 50, and loses the first-108 badge", async () => {
+describe("a session of 108 edited to 50", () => {
+  test("shows 50", async () => {
+    await renderDetail();
+
+    await saveTypedCount("50");
+
+    expect(screen.getByRole("button", { name: "50" })).toBeOnTheScreen();
+  });
+
+  test("loses the first-108 badge", async () => {
     const app = await renderDetail();
     expect(screen.getByText("First 108")).toBeOnTheScreen();
 
     await saveTypedCount("50");
 
-    expect(screen.getByRole("button", { name: "50" })).toBeOnTheScreen();
     expect(screen.queryByText("First 108")).toBeNull();
     expect(getFirst108Badge(app).earnedAt).toBeNull();
   });
 
-  test("the first-108 badge stays when another session is its source", async () => {
+  test("leaves the first-108 badge earned when another session is its source", async () => {
     const earlierSession = buildBowSession({ startedAt: "2027-03-09T07:00:00+09:00" });
     const app = await renderDetail(buildBowSession(), [earlierSession]);
 

@@ -1,9 +1,9 @@
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { buildMeditationSession } from "../../../dev/samples/buildSessions";
-import { settingsStoreAtom } from "../../../src/atoms/preferenceAtoms";
 import { buildDailyBowSessions } from "../../support/buildRecords";
 import { renderHistory } from "../../support/renderHistory";
+import { saveSettings } from "../../support/saveSettings";
 import { pressButton, selectOption } from "../../support/userSteps";
 
 /** 100 bows on each of 5 days in June 2020, and on each day from 27 February to 10 March 2027. */
@@ -30,9 +30,7 @@ test("shows lifetime bows, minutes and the longest streak", async () => {
 test("hides the longest streak when the user has switched streaks off", async () => {
   const { store } = await renderTrends();
 
-  await act(() =>
-    store.get(settingsStoreAtom).update((settings) => ({ ...settings, isStreakVisible: false })),
-  );
+  await saveSettings(store, { isStreakVisible: false });
 
   expect(screen.queryByText("longest streak")).toBeNull();
 });

@@ -1,11 +1,11 @@
-import { act, fireEventAsync, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { range } from "es-toolkit";
 
 import { buildCueRule } from "../../../dev/samples/buildWatchSettings";
 import { cueRulesAtom, cueRuleStoreAtom } from "../../../src/atoms/watchSettingsAtoms";
 import { openSettings } from "../../support/openSettings";
 import { pressButtons, startTestWatch } from "../../support/testWatch";
-import { fillField, pressButton, pressRow, selectOption } from "../../support/userSteps";
+import { fillField, pressButton, pressRow, selectOption, setSwitch } from "../../support/userSteps";
 
 async function openCueRules(rules = []) {
   const app = await openSettings("Interval cues");
@@ -47,7 +47,7 @@ test("the watch does not play a cue that was switched off", async () => {
     buildCueRule({ bowInterval: 3 }),
   ]);
 
-  await fireEventAsync(screen.getByRole("switch", { name: "Every 2 bows" }), "valueChange", false);
+  await setSwitch("Every 2 bows", false);
 
   expect(await playBows(services, 3)).toEqual(["tap", "tap", "vibrationCue"]);
 });

@@ -1,12 +1,8 @@
-import { act, fireEventAsync, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { userSettingsAtom } from "../../../src/atoms/preferenceAtoms";
 import { openSettings } from "../../support/openSettings";
-import { fillField, pressButton, pressRow } from "../../support/userSteps";
-
-function setSwitch(name: string, value: boolean) {
-  return fireEventAsync(screen.getByRole("switch", { name }), "valueChange", value);
-}
+import { fillField, pressButton, pressRow, setSwitch } from "../../support/userSteps";
 
 async function openWithDeniedPermission() {
   const { notifications } = (await openSettings("Notifications")).services;

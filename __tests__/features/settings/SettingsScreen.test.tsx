@@ -1,9 +1,9 @@
-import { act, fireEventAsync, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { darkColors } from "../../../src/theme/colors";
 import { openSettings } from "../../support/openSettings";
 import { signInOffline } from "../../support/signInOffline";
-import { pressButton, selectOption } from "../../support/userSteps";
+import { pressButton, selectOption, setSwitch } from "../../support/userSteps";
 
 test.each([
   "Account",
@@ -58,11 +58,7 @@ test("applies Korean at once", async () => {
 test("hides the streak on Today", async () => {
   await openSettings();
 
-  await fireEventAsync(
-    screen.getByRole("switch", { name: "Show my streak" }),
-    "valueChange",
-    false,
-  );
+  await setSwitch("Show my streak", false);
   await pressButton("Back");
 
   expect(screen.getByRole("header", { name: "Today" })).toBeOnTheScreen();

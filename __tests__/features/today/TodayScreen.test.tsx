@@ -1,9 +1,9 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { buildBowSession } from "../../../dev/samples/buildSessions";
-import { settingsStoreAtom } from "../../../src/atoms/preferenceAtoms";
 import { buildDailyBowSessions } from "../../support/buildRecords";
 import { renderApp } from "../../support/renderApp";
+import { saveSettings } from "../../support/saveSettings";
 import { createTestServices } from "../../support/startTestApp";
 import { pressButton } from "../../support/userSteps";
 
@@ -58,9 +58,7 @@ test("restores the streak when yesterday's session arrives late", async () => {
 test("hides the streak when the user has switched it off", async () => {
   const { store } = await renderApp({ sessions: [buildBowSession()] });
 
-  await act(() =>
-    store.get(settingsStoreAtom).update((settings) => ({ ...settings, isStreakVisible: false })),
-  );
+  await saveSettings(store, { isStreakVisible: false });
 
   expect(screen.queryByText("1-day streak")).toBeNull();
 });

@@ -28,11 +28,16 @@ describe("JSON", () => {
     expect([...restartedApp.store.get(personalVersesAtom)]).toEqual([[verse.date, verse.text]]);
   });
 
-  test("is named after the local date and states its version", async () => {
+  test("is named after the local date", async () => {
     const file = await exportFile(await startTestApp());
 
     expect(file).toMatchObject({ name: "hapjang-2027-03-10.json", mimeType: "application/json" });
-    expect(JSON.parse(file.text)).toMatchObject({ format: "hapjang-export", version: 1 });
+  });
+
+  test("states its format version", async () => {
+    const { text } = await exportFile(await startTestApp());
+
+    expect(JSON.parse(text)).toMatchObject({ format: "hapjang-export", version: 1 });
   });
 
   test("a verse that contains U+FFFD can be imported again", async () => {
@@ -48,29 +53,26 @@ describe("JSON", () => {
   });
 });
 
-test.each(["exportJson", "exportCsv"])(
-  "heart rate and calibration leave no trace in %s",
-  async (task) => {
-    const session = buildBowSession();
-    const profile = buildCalibrationProfile();
-    const plainApp = await startTestApp();
-    await plainApp.sessionRepository.addSession(session);
-    const measuredApp = await startTestApp();
-    await measuredApp.store
-      .get(calibrationStoreAtom)
-      .update(() => ({ profiles: [profile], receivedIds: [profile.id] }));
-    await measuredApp.sessionRepository.addSession(
-      { ...session, calibrationId: profile.id },
-      { hrSamples: [{ elapsedSec: 10, bpm: 131 }], bowsPerMinute: [7] },
-    );
+test.each(["exportJson", "exportCsv"])("%s omits heart rate and calibration", async (task) => {
+  const session = buildBowSession();
+  const profile = buildCalibrationProfile();
+  const plainApp = await startTestApp();
+  await plainApp.sessionRepository.addSession(session);
+  const measuredApp = await startTestApp();
+  await measuredApp.store
+    .get(calibrationStoreAtom)
+    .update(() => ({ profiles: [profile], receivedIds: [profile.id] }));
+  await measuredApp.sessionRepository.addSession(
+    { ...session, calibrationId: profile.id },
+    { hrSamples: [{ elapsedSec: 10, bpm: 131 }], bowsPerMinute: [7] },
+  );
 
-    const files = [await exportFile(plainApp, task), await exportFile(measuredApp, task)];
+  const files = [await exportFile(plainApp, task), await exportFile(measuredApp, task)];
 
-    const [plainText, measuredText] = files.map(({ text }) => text.replace(/"exportedAt".*/, ""));
-    expect(measuredText).toContain(session.id);
-    expect(measuredText).toBe(plainText);
-  },
-);
+  const [plainText, measuredText] = files.map(({ text }) => text.replace(/"exportedAt".*/, ""));
+  expect(measuredText).toContain(session.id);
+  expect(measuredText).toBe(plainText);
+});
 
 describe("CSV", () => {
   test("has a byte-order mark, CRLF and one row for each session in local time", async () => {

@@ -76,7 +76,7 @@ test("keeps a count that was edited on this phone", async () => {
   expect(app.sessionRepository.getState().bowSessions[0].count).toBe(100);
 });
 
-test("lets a local tombstone win", async () => {
+test("skips a session that was deleted on this phone", async () => {
   await importFile(app, VERSION_1_TEXT);
   await app.sessionRepository.deleteSession(SESSION_ID);
 

@@ -67,7 +67,7 @@ test("no work appears on two consecutive days", () => {
   expect(windowed(VERSES, 2).filter((pair) => countWorks(pair) === 1)).toEqual([]);
 });
 
-test("every month draws on at least twelve works", () => {
+test("every month has verses from at least twelve works", () => {
   const workCounts = Object.values(groupBy(DATES, getMonth)).map((dates) =>
     countWorks(dates.map(getVerse)),
   );

@@ -10,36 +10,58 @@ jest.mock("react-native-config", () => ({
   GOOGLE_ANDROID_CLIENT_ID: "android-client",
 }));
 
-test.each(["ios", "android"])(
-  "returns Google's ID token for the %s client and the server's nonce",
-  async (os) => {
-    jest.replaceProperty(Platform, "OS", os);
+describe("Google", () => {
+  beforeEach(() => {
     authorize.mockResolvedValue({ idToken: "id-token", accessToken: "access-token" });
+  });
 
+  test.each(["ios", "android"])(
+    "is asked with the %s client and the server's nonce",
+    async (os) => {
+      jest.replaceProperty(Platform, "OS", os);
+
+      await appAuthSignIn.requestCredential("google", "nonce");
+
+      expect(authorize.mock.lastCall[0]).toMatchObject({
+        clientId: `${os}-client`,
+        scopes: ["openid"],
+        additionalParameters: { nonce: "nonce" },
+      });
+    },
+  );
+
+  test("gives its ID token as the credential", async () => {
     expect(await appAuthSignIn.requestCredential("google", "nonce")).toEqual({
       provider: "google",
       idToken: "id-token",
     });
-    expect(authorize.mock.lastCall[0]).toMatchObject({
-      clientId: `${os}-client`,
-      scopes: ["openid"],
-      additionalParameters: { nonce: "nonce" },
-    });
-  },
-);
-
-test("gets Apple's code through the server and leaves the exchange to it", async () => {
-  const codeVerifier = "v".repeat(43);
-  authorize.mockResolvedValue({ authorizationCode: "code", codeVerifier });
-
-  expect(await appAuthSignIn.requestCredential("apple", "nonce")).toEqual({
-    provider: "apple",
-    code: "code",
-    codeVerifier,
   });
-  expect(authorize.mock.lastCall[0]).toMatchObject({
-    serviceConfiguration: { authorizationEndpoint: "https://api.example.org/auth/apple/authorize" },
-    skipCodeExchange: true,
+});
+
+describe("Apple", () => {
+  const codeVerifier = "v".repeat(43);
+
+  beforeEach(() => {
+    authorize.mockResolvedValue({ authorizationCode: "code", codeVerifier });
+  });
+
+  test("is asked through the server, which also exchanges the code", async () => {
+    await appAuthSignIn.requestCredential("apple", "nonce");
+
+    expect(authorize.mock.lastCall[0]).toMatchObject({
+      serviceConfiguration: {
+        authorizationEndpoint: "https://api.example.org/auth/apple/authorize",
+      },
+      skipCodeExchange: true,
+    });
+  });
+
+  test("gives its code and verifier as the credential", async () => {
+    expect(await appAuthSignIn.requestCredential("apple", "nonce")).toEqual({
+      provider: "apple",
+      code: "code",
+      codeVerifier,
+    });
   });
 });
 

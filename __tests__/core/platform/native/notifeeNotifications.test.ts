@@ -175,10 +175,17 @@ describe("taps", () => {
     expect(pendingDestination.getState()).toBeNull();
   });
 
-  test("the destination of an Android cold start is kept until it is cleared", async () => {
+  test("a press that cold-starts the Android app sets the destination", async () => {
+    notifee.getInitialNotification.mockResolvedValueOnce({ notification });
+
+    const { pendingDestination } = await createAdapter({ platform: "android" });
+
+    expect(pendingDestination.getState()).toEqual(notification.data);
+  });
+
+  test("clearPendingDestination removes the destination", async () => {
     notifee.getInitialNotification.mockResolvedValueOnce({ notification });
     const adapter = await createAdapter({ platform: "android" });
-    expect(adapter.pendingDestination.getState()).toEqual(notification.data);
 
     adapter.clearPendingDestination();
 
