@@ -39,6 +39,16 @@ test("counts an acknowledged session until a context lists it", () => {
   expect(getScreen(watch).todayCount).toBe(3);
 });
 
+test("counts a session that only the context of another date lists", () => {
+  const watch = createWatch();
+  completeBowSession(watch, 3);
+  const sessionIds = [watch.state.outbox[0].messageId];
+
+  receiveToday(watch, { date: "2027-03-09", bowCount: 0, sessionIds });
+
+  expect(getScreen(watch).todayCount).toBe(3);
+});
+
 test("shows 0 from midnight", () => {
   const watch = createWatch();
   receiveToday(watch, { bowCount: 84 });

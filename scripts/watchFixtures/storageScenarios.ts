@@ -80,6 +80,14 @@ export const STORAGE_SCENARIOS: Scenarios = {
     watch.dispatch({ type: "complicationTapped" });
     watch.tickAfter(DAY_MS);
   },
+  "today-phone-reinstalled"(watch) {
+    const today = { date: "2027-03-10", bowCount: 0, target: 108, sessionIds: [] };
+    completeBowSession(watch, 3);
+    const sessionIds = watch.state.outbox.map((entry) => entry.messageId);
+    receiveContext(watch, { today: { ...today, date: "2027-03-09", sessionIds } });
+    receiveContext(watch, { today: { ...today, sessionIds } });
+    receiveContext(watch, { today });
+  },
   "today-overnight"(watch) {
     watch.setClock({ epochMs: Date.parse("2027-03-13T21:00:00.700+09:00") });
     launchWithSession(watch, { count: 2600, lastBowElapsedMs: 6.5 * HOUR_MS });

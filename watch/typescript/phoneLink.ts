@@ -6,6 +6,7 @@ import { decodePhoneMessage } from "./messageCodec";
 import { acknowledgeMessage, resendOutbox, sendLiveMessage } from "./outbox";
 import { mergePhoneProfiles } from "./profiles";
 import type { WatchState } from "./state";
+import { dropListedShares } from "./today";
 
 export function handleLinkChange(
   state: WatchState,
@@ -35,12 +36,11 @@ export function handlePhoneMessage(
   switch (message.type) {
     case "acknowledged":
       return createTransition(acknowledgeMessage(state, message.messageId));
-    case "contextUpdated":
-      return mergePhoneProfiles(
-        { ...state, cueRules: message.cueRules, phoneToday: message.today },
-        message,
-        clock,
-      );
+    case "contextUpdated": {
+      const { cueRules, today: phoneToday } = message;
+      const dayShares = dropListedShares(state.dayShares, phoneToday);
+      return mergePhoneProfiles({ ...state, cueRules, phoneToday, dayShares }, message, clock);
+    }
     case "playbackStatusChanged":
       return createTransition(updatePlaybackStatus(state, message));
   }

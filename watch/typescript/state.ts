@@ -1,7 +1,6 @@
 import type { CalibrationProfile } from "@hapjang/contracts/calibration";
 import type { CueRule } from "@hapjang/contracts/cueRules";
 import { DAILY_MEDITATION_GOAL_MIN, DEFAULT_BOW_TARGET } from "@hapjang/contracts/limits";
-import type { MessageOfType } from "@hapjang/contracts/watchMessages";
 
 import type { BowSessionState } from "./bowSession";
 import type { BowSummary } from "./bowSummary";
@@ -10,7 +9,7 @@ import type { CalibrationState } from "./motion/calibration";
 import type { DetectorState } from "./motion/detector";
 import type { WatchOrientation } from "./motion/sample";
 import type { OutboxEntry } from "./outbox";
-import type { DayShare } from "./today";
+import type { DayShare, PhoneToday } from "./today";
 
 const DEFAULT_VOLUME = 80;
 
@@ -22,7 +21,7 @@ export interface StoredState {
   cueRules: CueRule[];
   /** At most one for each wrist. */
   profiles: CalibrationProfile[];
-  phoneToday: MessageOfType<"contextUpdated">["today"] | null;
+  phoneToday: PhoneToday | null;
   dayShares: DayShare[];
   outbox: OutboxEntry[];
   bowSession: BowSessionState | null;

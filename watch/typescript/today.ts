@@ -1,4 +1,5 @@
 import { DEFAULT_BOW_TARGET } from "@hapjang/contracts/limits";
+import type { MessageOfType } from "@hapjang/contracts/watchMessages";
 
 import { type BowSessionState, getDurationSec } from "./bowSession";
 import { type ClockReading, DAY_MS, formatLocalDate, HOUR_MS, MINUTE_MS, SECOND_MS } from "./clock";
@@ -13,6 +14,8 @@ export interface DayShare {
   bowCount: number;
   target: number;
 }
+
+export type PhoneToday = MessageOfType<"contextUpdated">["today"];
 
 export interface TodayTotal {
   date: string;
@@ -43,6 +46,16 @@ export function setDayShares(dayShares: DayShare[], session: BowSessionState): D
     (share) => share.sessionId !== session.id && share.date >= oldestDate,
   );
   return [...otherShares, ...splitByDay(session)];
+}
+
+/**
+ * Drops the shares that `phoneToday` accounts for. A reinstalled phone app no longer lists a deleted
+ * session, whose share would otherwise count again.
+ */
+export function dropListedShares(dayShares: DayShare[], phoneToday: PhoneToday): DayShare[] {
+  return dayShares.filter(
+    (share) => share.date !== phoneToday.date || !phoneToday.sessionIds.includes(share.sessionId),
+  );
 }
 
 /** Splits a session that ends `MIN_OVERNIGHT_MS` or more after midnight in proportion to time. */

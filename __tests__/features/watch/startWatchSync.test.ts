@@ -1,3 +1,4 @@
+import { FakeStorage } from "../../../dev/fakes/FakeStorage";
 import { buildBowSession } from "../../../dev/samples/buildSessions";
 import { calibrationsAtom, calibrationStoreAtom } from "../../../src/atoms/watchSettingsAtoms";
 import { watchSyncAtom, watchSyncFailureAtom } from "../../../src/features/watch/atoms";
@@ -95,6 +96,18 @@ describe("today's total on the watch", () => {
     await deliverMessages();
 
     await app.sessionRepository.deleteSession(sessionId);
+    await deliverMessages();
+
+    expect(watch.getTodayTotal().bowCount).toBe(0);
+  });
+
+  test("does not regain a deleted session when the phone app is reinstalled", async () => {
+    const sessionId = recordBowSession(watch, 7);
+    await deliverMessages();
+    await app.sessionRepository.deleteSession(sessionId);
+    app.stop();
+
+    await startTestApp({ ...app.services, storage: new FakeStorage() });
     await deliverMessages();
 
     expect(watch.getTodayTotal().bowCount).toBe(0);

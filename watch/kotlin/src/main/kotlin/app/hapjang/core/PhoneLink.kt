@@ -17,8 +17,11 @@ internal fun WatchState.handlePhoneMessage(text: String, clock: ClockReading): T
 
         is PhoneMessage.Acknowledged -> Transition(acknowledgeMessage(message.messageId))
 
-        is PhoneMessage.ContextUpdated ->
-            copy(cueRules = message.cueRules, phoneToday = message.today).mergePhoneProfiles(message, clock)
+        is PhoneMessage.ContextUpdated -> copy(
+            cueRules = message.cueRules,
+            phoneToday = message.today,
+            dayShares = dropListedShares(dayShares, message.today),
+        ).mergePhoneProfiles(message, clock)
 
         is PhoneMessage.PlaybackStatusChanged -> Transition(updatePlaybackStatus(message))
     }

@@ -35,6 +35,13 @@ internal fun setDayShares(dayShares: List<DayShare>, session: BowSessionState): 
     return dayShares.filter { it.sessionId != session.id && it.date >= oldestDate } + splitByDay(session)
 }
 
+/**
+ * Drops the shares that [phoneToday] accounts for. A reinstalled phone app no longer lists a deleted
+ * session, whose share would otherwise count again.
+ */
+internal fun dropListedShares(dayShares: List<DayShare>, phoneToday: PhoneToday): List<DayShare> =
+    dayShares.filterNot { it.date == phoneToday.date && it.sessionId in phoneToday.sessionIds }
+
 /** Splits a session that ends [MIN_OVERNIGHT_MS] or more after midnight in proportion to time. */
 private fun splitByDay(session: BowSessionState): List<DayShare> {
     fun createShare(epochMs: Long, bowCount: Int) =
