@@ -28,7 +28,7 @@ export function mountGroups(
   upgradeLimiter: RequestHandler,
 ): MountedGroups {
   const { socketServer, adapterPool } = createSocketServer(serverContext);
-  const context = { ...serverContext, socketServer };
+  const context = { ...serverContext, socketServer, adapterPool };
   acceptConnections(context, httpServer);
   limitConnections(context, upgradeLimiter);
   const tasks = startGroupTasks(context);

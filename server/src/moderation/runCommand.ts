@@ -12,7 +12,7 @@ export const USAGE = [
   ...Object.entries(ACTIONS).map(([name, { description }]) => `  ${name.padEnd(16)}${description}`),
 ].join("\n");
 
-type ConsoleContext = Omit<GroupContext, "socketServer">;
+type ConsoleContext = Omit<GroupContext, "socketServer" | "adapterPool">;
 
 function isActionName(name: string): name is ActionName {
   return Object.hasOwn(ACTIONS, name);
@@ -27,7 +27,11 @@ async function runAction(
   // It accepts no connections. Its adapter passes the events to the running servers.
   const { socketServer, adapterPool } = createSocketServer(context);
   try {
-    const closedIds = await applyAction({ ...context, socketServer }, actionName, report);
+    const closedIds = await applyAction(
+      { ...context, socketServer, adapterPool },
+      actionName,
+      report,
+    );
     return `Applied ${actionName} to report ${reportId}. Closed: ${closedIds.join(", ") || "none"}.`;
   } finally {
     await adapterPool.waitForListener();

@@ -7,7 +7,7 @@ import type { ServerContext } from "../context";
 import { createPool } from "../database/pool";
 
 /** Replaces a connection that has stopped answering, which would delay every later message. */
-const PUBLISH_TIMEOUT_MS = 30_000;
+const PUBLISH_TIMEOUT_MS = 5_000;
 
 /** Stands in for the pool of @socket.io/postgres-adapter, which calls only `connect` and `query`. */
 export interface AdapterPool {
@@ -20,6 +20,8 @@ export interface AdapterPool {
    * version 0.5.0 never releases a connection whose LISTEN is in progress.
    */
   waitForListener(): Promise<void>;
+  /** Resolves when the messages queued so far are published or have failed. */
+  flush(): Promise<void>;
   /** Publishes the queued messages and disconnects. Call it after closing the adapter. */
   end(): Promise<void>;
 }
@@ -36,6 +38,10 @@ export function createAdapterPool(
   });
   let lastQuery: Promise<unknown> = Promise.resolve();
   let listenCompletion: Promise<unknown> = Promise.resolve();
+
+  async function flush() {
+    await Promise.allSettled([lastQuery]);
+  }
 
   return {
     connect() {
@@ -63,9 +69,11 @@ export function createAdapterPool(
       await setImmediate();
     },
 
+    flush,
+
     async end() {
       // `Pool.end` drops the queries that still wait for the connection.
-      await Promise.allSettled([lastQuery]);
+      await flush();
       await publisherPool.end();
     },
   };

@@ -15,9 +15,14 @@ type EmitMemberEvent = (
 ) => void;
 
 /** An event follows a committed change, so its failure must not fail the request. */
-async function logFailure({ logger }: GroupContext, publish: () => Promise<void>): Promise<void> {
+async function publishEvents(
+  { adapterPool, logger }: GroupContext,
+  emitEvents: () => Promise<void>,
+): Promise<void> {
   try {
-    await publish();
+    await emitEvents();
+    // Without this backpressure, requests can queue events faster than one connection sends them.
+    await adapterPool.flush();
   } catch (error) {
     logger.error({ err: error }, "Publishing a group event failed");
   }
@@ -30,7 +35,7 @@ function publishMemberEvent(
   emit: EmitMemberEvent,
 ): Promise<void> {
   const { pool, socketServer } = context;
-  return logFailure(context, async () => {
+  return publishEvents(context, async () => {
     const { id, kind, badgeKey, sequenceNumber } = await getGroup(pool, sender.groupId);
     const group = { id, kind, badgeKey, sequenceNumber };
     const exceptions = await listAlertExceptions(pool, sender);
@@ -69,7 +74,7 @@ export function publishTotals(
   excludedRooms: string[] = [],
 ): Promise<void> {
   const { pool, clock, socketServer } = context;
-  return logFailure(context, async () => {
+  return publishEvents(context, async () => {
     for (const groupId of groupIds) {
       const totals = await getGroupTotals(pool, groupId, clock.now());
       socketServer.to(getGroupRoom(groupId)).except(excludedRooms).emit("group:progress", totals);
