@@ -10,6 +10,7 @@ import { computeTodayTotal, type TodayTotal } from "../../watch/typescript/today
 import { getWatchView, type WatchView } from "../../watch/typescript/view";
 import type { FakeWatchLink } from "../fakes/FakeWatchLink";
 import { type ClipName, generateClip } from "../motion/clips";
+import { readLinkStatus } from "./readLinkStatus";
 import type { SnapshotStorage } from "./snapshotStorage";
 
 const SNAPSHOT_KEY = "hapjang.watch.snapshot";
@@ -148,7 +149,7 @@ export class WatchHost {
   }
 
   private reportLinkStatus(): void {
-    const { isPaired, isReachable } = this.options.link.getStatus();
+    const { isPaired, isReachable } = readLinkStatus(this.options.link);
     this.dispatch({ type: "linkChanged", isPhoneReachable: isPaired && isReachable });
   }
 

@@ -6,10 +6,9 @@ import { DevWatch } from "../../../dev/watch/DevWatch";
 import { createMemorySnapshotStorage } from "../../../dev/watch/snapshotStorage";
 
 /** Returns the messages that reach the phone. */
-function renderWatch(language = "en-US") {
+function renderWatch({ language = "en-US", link = new FakeWatchLink() } = {}) {
   globalThis.localStorage = createMemorySnapshotStorage();
   Object.defineProperty(globalThis, "navigator", { configurable: true, value: { language } });
-  const link = new FakeWatchLink();
   const messages = [];
   link.scheduleDelivery = (deliver) => deliver();
   link.onMessage((text) => messages.push(JSON.parse(text)));
@@ -84,8 +83,18 @@ test("opens W1 from the complication, which shows today's count", () => {
   expect(screen.getByRole("button", { name: "Meditate" })).toBeOnTheScreen();
 });
 
+test("treats an unknown link status as an unreachable phone", () => {
+  const link = new FakeWatchLink();
+  link.status.setState(null);
+  renderWatch({ link });
+
+  pressButtons("Meditate", "Start");
+
+  expect(screen.getByText("No sound")).toBeOnTheScreen();
+});
+
 test("starts in Korean in a Korean browser", () => {
-  renderWatch("ko-KR");
+  renderWatch({ language: "ko-KR" });
 
   expect(screen.getByRole("button", { name: "절하기" })).toBeOnTheScreen();
 });

@@ -1,8 +1,9 @@
 import type { FakeWatchLink } from "../../fakes/FakeWatchLink";
+import { readLinkStatus } from "../readLinkStatus";
 import { ControlGroup } from "./ControlGroup";
 
 export function LinkControls({ link }: { link: FakeWatchLink }) {
-  const { isPaired, isReachable } = link.getStatus();
+  const { isPaired, isReachable } = readLinkStatus(link);
   return (
     <ControlGroup
       title="Link to the phone"
