@@ -27,3 +27,10 @@ export async function fillBackup({ pool }: TestServer, subject: string, freeRowC
     MAX_BACKUP_ROW_COUNT - freeRowCount,
   ]);
 }
+
+/** Returns the database rows of the backup that belongs to `subject`, oldest first. */
+export async function readBackupRows(server: TestServer, subject: string) {
+  const sql =
+    "SELECT backup_sessions.* FROM backup_sessions JOIN accounts USING (uid) WHERE subject = $1 ORDER BY date, time";
+  return (await server.pool.query(sql, [subject])).rows;
+}

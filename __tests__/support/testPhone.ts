@@ -13,10 +13,6 @@ interface TestPhoneOptions extends Partial<FakeServices> {
   sessions?: PracticeSession[];
 }
 
-const realFetch = fetch;
-
-afterEach(() => jest.restoreAllMocks());
-
 /** Starts the app's services, with no screen, against the real server. */
 export async function startTestPhone(
   server: TestServer,
@@ -58,43 +54,3 @@ export async function startTestPhone(
 }
 
 export type TestPhone = Awaited<ReturnType<typeof startTestPhone>>;
-
-interface SentRequest extends RequestInit {
-  /** Method and path, as "PUT /backup/sessions". */
-  route: string;
-  query: string;
-}
-
-type Interceptor = (request: SentRequest, forward: () => Promise<Response>) => Promise<Response>;
-
-/** Returns a list that collects each request to the API. `intercept` can delay or fail them. */
-export function interceptRequests(
-  server: TestServer,
-  intercept: Interceptor = (_request, forward) => forward(),
-): SentRequest[] {
-  const requests: SentRequest[] = [];
-  jest.spyOn(globalThis, "fetch").mockImplementation((url, init) => {
-    const { origin, pathname, search } = new URL(String(url));
-    if (origin !== server.apiUrl) {
-      return realFetch(url, init);
-    }
-    const request = { ...init, route: `${init?.method} ${pathname}`, query: search };
-    requests.push(request);
-    return intercept(request, () => realFetch(url, init));
-  });
-  return requests;
-}
-
-/** Fails each request to `route` until `jest.restoreAllMocks` is called. */
-export function failRequests(server: TestServer, route: string): void {
-  interceptRequests(server, (request, forward) =>
-    request.route === route ? Promise.reject(new TypeError("Network request failed")) : forward(),
-  );
-}
-
-/** Returns the database rows of the backup that belongs to `subject`, oldest first. */
-export async function readBackupRows(server: TestServer, subject: string) {
-  const sql =
-    "SELECT backup_sessions.* FROM backup_sessions JOIN accounts USING (uid) WHERE subject = $1 ORDER BY date, time";
-  return (await server.pool.query(sql, [subject])).rows;
-}

@@ -87,5 +87,15 @@ export async function startTestServer({
   return { ...server, clock, sendRequest, createNonce, signIn };
 }
 
+/** Returns an object that is one running server, with one database, during all tests of the file. */
+export function setUpServerPerFile(options?: TestServerOptions): TestServer {
+  const server = {} as TestServer;
+  beforeAll(async () => {
+    Object.assign(server, await startTestServer(options));
+  });
+  afterAll(() => server.stop());
+  return server;
+}
+
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 export type TestUser = Awaited<ReturnType<TestServer["signIn"]>>;

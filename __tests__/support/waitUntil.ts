@@ -1,5 +1,7 @@
 import { setTimeout } from "node:timers/promises";
 
+import { retry } from "es-toolkit";
+
 const TIMEOUT_MS = 20_000;
 const POLL_INTERVAL_MS = 10;
 
@@ -11,4 +13,10 @@ export async function waitUntil(condition: () => boolean | Promise<boolean>): Pr
     }
     await setTimeout(POLL_INTERVAL_MS);
   }
+}
+
+/** Calls `assertion` until it passes. After `TIMEOUT_MS`, rejects with its last failure. */
+export function waitForAssertion(assertion: () => unknown): Promise<unknown> {
+  const signal = AbortSignal.timeout(TIMEOUT_MS);
+  return retry(async () => assertion(), { delay: POLL_INTERVAL_MS, signal });
 }

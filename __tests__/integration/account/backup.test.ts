@@ -1,30 +1,22 @@
 import { buildBowSession } from "../../../dev/samples/buildSessions";
 import { createLogger } from "../../../server/src/createLogger";
 import { backupCoverageAtom } from "../../../src/features/account/atoms";
-import {
-  failRequests,
-  interceptRequests,
-  readBackupRows,
-  startTestPhone,
-  type TestPhone,
-} from "../../support/testPhone";
-import { startTestServer, type TestServer } from "../../support/testServer";
-import { waitUntil } from "../../support/waitUntil";
+import { readBackupRows } from "../../support/backupRows";
+import { failRequests, interceptRequests } from "../../support/interceptRequests";
+import { startTestPhone, type TestPhone } from "../../support/testPhone";
+import { setUpServerPerFile } from "../../support/testServer";
+import { waitForAssertion, waitUntil } from "../../support/waitUntil";
 
 const UPLOAD_ROUTE = "PUT /backup/sessions";
 const session = buildBowSession({ startedAt: "2027-03-09T05:00:00+09:00" });
 
-let server: TestServer;
+const server = setUpServerPerFile({ logger: createLogger("silent") });
 let phone: TestPhone;
 let subject: string;
-beforeAll(async () => {
-  server = await startTestServer({ logger: createLogger("silent") });
-});
 beforeEach(async () => {
   phone = await startTestPhone(server, { sessions: [session] });
   subject = await phone.signIn();
 });
-afterAll(() => server.stop());
 
 async function countBackupRows() {
   return (await readBackupRows(server, subject)).length;
@@ -92,15 +84,22 @@ test("sends a deletion made offline once the phone is online, also in the backgr
 
   phone.services.isOnline.setState(true);
 
-  await waitUntil(async () => (await countBackupRows()) === 0);
+  await waitForAssertion(async () => expect(await countBackupRows()).toBe(0));
 });
 
-test("reports a failed upload and counts its session as only on this phone", async () => {
+test("reports a failed upload", async () => {
   failRequests(server, UPLOAD_ROUTE);
 
   await addSessionAndSync();
 
   expect(phone.backup.getState().uploadStatus).toBe("failed");
+});
+
+test("counts the session of a failed upload as only on this phone", async () => {
+  failRequests(server, UPLOAD_ROUTE);
+
+  await addSessionAndSync();
+
   expect(phone.store.get(backupCoverageAtom)).toMatchObject({
     recordCount: 2,
     localRecordCount: 1,
@@ -114,7 +113,7 @@ test("uploads a session that failed before a restart", async () => {
 
   await phone.restart();
 
-  await waitUntil(async () => (await countBackupRows()) === 2);
+  await waitForAssertion(async () => expect(await countBackupRows()).toBe(2));
 });
 
 test("loses nothing when the database drops its connections in mid-backup", async () => {
@@ -193,7 +192,9 @@ describe("turning backup off", () => {
     await expect(phone.backup.turnBackupOff()).rejects.toMatchObject({ code: "unreachable" });
 
     expect(phone.store.get(backupCoverageAtom).localRecordCount).toBe(1);
-    await waitUntil(() => !phone.accountSession.getState().account.backupOn);
+    await waitForAssertion(() =>
+      expect(phone.accountSession.getState().account.backupOn).toBe(false),
+    );
   });
 
   test("counts the records as backed up again when the request fails", async () => {
@@ -201,7 +202,9 @@ describe("turning backup off", () => {
 
     await expect(phone.backup.turnBackupOff()).rejects.toMatchObject({ code: "unreachable" });
 
-    await waitUntil(() => phone.store.get(backupCoverageAtom).localRecordCount === 0);
+    await waitForAssertion(() =>
+      expect(phone.store.get(backupCoverageAtom).localRecordCount).toBe(0),
+    );
   });
 
   test("stops the uploads of a second phone", async () => {

@@ -1,23 +1,16 @@
 import { buildBowSession } from "../../../dev/samples/buildSessions";
 import { backupCoverageAtom } from "../../../src/features/account/atoms";
-import { fillBackup } from "../../support/backupRows";
-import {
-  failRequests,
-  readBackupRows,
-  startTestPhone,
-  type TestPhone,
-} from "../../support/testPhone";
-import { startTestServer, type TestServer } from "../../support/testServer";
+import { fillBackup, readBackupRows } from "../../support/backupRows";
+import { failRequests } from "../../support/interceptRequests";
+import { startTestPhone, type TestPhone } from "../../support/testPhone";
+import { setUpServerPerFile } from "../../support/testServer";
 
 const backedUpSession = buildBowSession({ count: 108 });
 const refusedSession = buildBowSession({ count: 54 });
 
-let server: TestServer;
+const server = setUpServerPerFile();
 let phone: TestPhone;
 let subject: string;
-beforeAll(async () => {
-  server = await startTestServer();
-});
 beforeEach(async () => {
   phone = await startTestPhone(server, { sessions: [backedUpSession] });
   subject = await phone.signIn();
@@ -25,7 +18,6 @@ beforeEach(async () => {
   await phone.sessionRepository.addSession(refusedSession);
   await phone.backup.syncBackup();
 });
-afterAll(() => server.stop());
 
 test("reports the backup as full", () => {
   expect(phone.backup.getState().uploadStatus).toBe("full");

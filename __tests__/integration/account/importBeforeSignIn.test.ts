@@ -1,23 +1,20 @@
 import { buildBowSession } from "../../../dev/samples/buildSessions";
-import { readBackupRows, startTestPhone, type TestPhone } from "../../support/testPhone";
-import { startTestServer, type TestServer } from "../../support/testServer";
+import { readBackupRows } from "../../support/backupRows";
+import { startTestPhone, type TestPhone } from "../../support/testPhone";
+import { setUpServerPerFile } from "../../support/testServer";
 import { exportFile, importFile } from "../../support/transferFiles";
 
 const session = buildBowSession({ count: 108 });
 
-let server: TestServer;
+const server = setUpServerPerFile();
 let oldPhone: TestPhone;
 let newPhone: TestPhone;
 let subject: string;
-beforeAll(async () => {
-  server = await startTestServer();
-});
 beforeEach(async () => {
   oldPhone = await startTestPhone(server, { sessions: [session] });
   subject = await oldPhone.signIn();
   newPhone = await startTestPhone(server);
 });
-afterAll(() => server.stop());
 
 async function editCount(phone: TestPhone, count: number) {
   await phone.sessionRepository.updateBowCount(session.id, count);

@@ -3,20 +3,13 @@ import { buildBowSession, buildMeditationSession } from "../../../dev/samples/bu
 import { badgesAtom } from "../../../src/atoms/badgeAtoms";
 import { dayStatsAtom, streakAtom } from "../../../src/atoms/recordAtoms";
 import { listDatesEndingAt } from "../../../src/core/time/localDates";
-import {
-  failRequests,
-  interceptRequests,
-  readBackupRows,
-  startTestPhone,
-} from "../../support/testPhone";
-import { startTestServer, type TestServer } from "../../support/testServer";
-import { waitUntil } from "../../support/waitUntil";
+import { readBackupRows } from "../../support/backupRows";
+import { failRequests, interceptRequests } from "../../support/interceptRequests";
+import { startTestPhone } from "../../support/testPhone";
+import { setUpServerPerFile } from "../../support/testServer";
+import { waitForAssertion } from "../../support/waitUntil";
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpServerPerFile();
 
 async function backUpSessions(sessions) {
   const phone = await startTestPhone(server, { sessions });
@@ -126,7 +119,7 @@ describe("on a new phone", () => {
 
     const { sessionRepository } = await newPhone.restart();
 
-    await waitUntil(() => sessionRepository.getState().bowSessions.length === 1);
+    await waitForAssertion(() => expect(sessionRepository.getState().bowSessions).toHaveLength(1));
   });
 });
 

@@ -1,29 +1,22 @@
 import { buildBowSession } from "../../../dev/samples/buildSessions";
 import { backupCoverageAtom } from "../../../src/features/account/atoms";
-import {
-  failRequests,
-  readBackupRows,
-  startTestPhone,
-  type TestPhone,
-} from "../../support/testPhone";
-import { startTestServer, type TestServer } from "../../support/testServer";
-import { waitUntil } from "../../support/waitUntil";
+import { readBackupRows } from "../../support/backupRows";
+import { failRequests } from "../../support/interceptRequests";
+import { startTestPhone, type TestPhone } from "../../support/testPhone";
+import { setUpServerPerFile } from "../../support/testServer";
+import { waitForAssertion } from "../../support/waitUntil";
 
 const session = buildBowSession();
 
-let server: TestServer;
+const server = setUpServerPerFile();
 let phone: TestPhone;
 let subject: string;
 let token: string;
-beforeAll(async () => {
-  server = await startTestServer();
-});
 beforeEach(async () => {
   phone = await startTestPhone(server, { sessions: [session] });
   subject = await phone.signIn();
   token = await phone.services.tokenStorage.readToken();
 });
-afterAll(() => server.stop());
 
 test("keeps the token out of ordinary storage", () => {
   expect([...phone.services.storage.items.values()].join()).not.toContain(token);
@@ -49,15 +42,21 @@ test("asks for a new sign-in when the keychain has lost the token", async () => 
   expect(phone.accountSession.getState()).toEqual({ account: null, expiryNotice: "pending" });
 });
 
-test("signs out on a 401 and keeps the records", async () => {
-  await server.sendRequest("DELETE", "/auth/session", { token });
-
-  await expect(phone.accountSession.refreshAccount()).rejects.toMatchObject({
-    code: "unauthenticated",
+describe("a 401", () => {
+  beforeEach(async () => {
+    await server.sendRequest("DELETE", "/auth/session", { token });
+    await expect(phone.accountSession.refreshAccount()).rejects.toMatchObject({
+      code: "unauthenticated",
+    });
   });
 
-  expect(phone.accountSession.getState()).toEqual({ account: null, expiryNotice: "pending" });
-  expect(phone.sessionRepository.getState().bowSessions).toEqual([session]);
+  test("signs the user out", () => {
+    expect(phone.accountSession.getState()).toEqual({ account: null, expiryNotice: "pending" });
+  });
+
+  test("keeps the records", () => {
+    expect(phone.sessionRepository.getState().bowSessions).toEqual([session]);
+  });
 });
 
 test("ignores a late 401 for a token that a new sign-in replaced", async () => {
@@ -69,13 +68,15 @@ test("ignores a late 401 for a token that a new sign-in replaced", async () => {
   expect(phone.accountSession.getState().account).not.toBeNull();
 });
 
-test("sends a new time zone when the app comes to the front", async () => {
+test("sends a new time zone when the app enters the foreground", async () => {
   phone.services.isForeground.setState(false);
   phone.services.clock.timeZone = "America/Los_Angeles";
 
   phone.services.isForeground.setState(true);
 
-  await waitUntil(() => phone.accountSession.getState().account.timeZone === "America/Los_Angeles");
+  await waitForAssertion(() =>
+    expect(phone.accountSession.getState().account.timeZone).toBe("America/Los_Angeles"),
+  );
 });
 
 describe("signing out", () => {

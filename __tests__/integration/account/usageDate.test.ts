@@ -1,20 +1,12 @@
 import { createObservable } from "../../../src/core/observable";
-import {
-  failRequests,
-  interceptRequests,
-  startTestPhone,
-  type TestPhone,
-} from "../../support/testPhone";
-import { startTestServer, type TestServer } from "../../support/testServer";
+import { failRequests, interceptRequests } from "../../support/interceptRequests";
+import { startTestPhone, type TestPhone } from "../../support/testPhone";
+import { setUpServerPerFile } from "../../support/testServer";
 import { waitUntil } from "../../support/waitUntil";
 
 const USAGE_ROUTE = "POST /usage";
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpServerPerFile();
 
 async function openAppOn({ services }: TestPhone, date: string) {
   services.isForeground.setState(false);

@@ -2,19 +2,17 @@ import { buildBowSession } from "../../../dev/samples/buildSessions";
 import { badgesAtom } from "../../../src/atoms/badgeAtoms";
 import { startGroupPhone } from "../../support/groupPhone";
 import { createBadgeHolders } from "../../support/groupServer";
-import { startTestServer } from "../../support/testServer";
+import { setUpServerPerFile } from "../../support/testServer";
 import { waitUntil } from "../../support/waitUntil";
 
-let server;
+const server = setUpServerPerFile();
 let session;
 let phone;
 let subject;
 
 beforeAll(async () => {
-  server = await startTestServer();
   await createBadgeHolders(server, "first-108", 5);
 });
-afterAll(() => server.stop());
 
 beforeEach(async () => {
   session = buildBowSession({ count: 108 });

@@ -1,17 +1,12 @@
 import { startGroupPhone, startMemberPhone } from "../../support/groupPhone";
 import { createMember } from "../../support/groupServer";
-import { interceptRequests } from "../../support/testPhone";
-import { startTestServer } from "../../support/testServer";
+import { interceptRequests } from "../../support/interceptRequests";
+import { setUpServerPerFile } from "../../support/testServer";
 import { waitUntil } from "../../support/waitUntil";
 
-let server;
+const server = setUpServerPerFile();
 let phone;
 let lotus;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
 
 beforeEach(async () => {
   lotus = await createMember(server, { nickname: "Lotus" });
@@ -67,14 +62,22 @@ test("does not alert in a muted group", async () => {
   expect(getAlerts()).toEqual([]);
 });
 
-test("does not alert about the user's own note or a blocked member's", async () => {
-  await phone.actions.blockMember(lotus.uid);
-
-  await lotus.postNote();
+test("does not alert about the user's own note", async () => {
   await phone.actions.postNote(phone.groupId, "Slow today.");
   await phone.waitForSocketEvent("note:new");
 
   expect(getAlerts()).toEqual([]);
+});
+
+test("does not alert about a blocked member's note", async () => {
+  const heron = await createMember(server, { nickname: "Heron" });
+  await phone.actions.blockMember(lotus.uid);
+
+  await lotus.postNote();
+  await heron.postNote("Slow today.");
+  await phone.waitForSocketEvent("note:new");
+
+  expect(getAlerts()).toMatchObject([{ body: "Heron: Slow today." }]);
 });
 
 test("alerts on a new phone on which no screen was opened", async () => {
@@ -127,7 +130,7 @@ test.each([
   expect(disconnect).toHaveBeenCalled();
 });
 
-test("stores no group list after sign-out, even one that was still on its way", async () => {
+test("stores no group list after sign-out, even from a pending request", async () => {
   interceptRequests(server, async ({ route }, forward) => {
     const response = await forward();
     if (route === "GET /groups") {

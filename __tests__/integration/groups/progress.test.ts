@@ -1,19 +1,15 @@
 import { FakeHealthStore } from "../../../dev/fakes/FakeHealthStore";
 import { buildBowSession, buildMeditationSession } from "../../../dev/samples/buildSessions";
+import { readBackupRows } from "../../support/backupRows";
 import { buildDailyBowSessions } from "../../support/buildRecords";
 import { startGroupPhone, startMemberPhone } from "../../support/groupPhone";
-import { failRequests, interceptRequests, readBackupRows } from "../../support/testPhone";
-import { startTestServer } from "../../support/testServer";
+import { failRequests, interceptRequests } from "../../support/interceptRequests";
+import { setUpServerPerFile } from "../../support/testServer";
 import { waitUntil } from "../../support/waitUntil";
 
 const TODAY_ROUTE = "PUT /progress/2027-03-10";
 
-let server;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpServerPerFile();
 
 function filterProgressRequests(requests) {
   return requests.filter(({ route }) => route.startsWith("PUT /progress"));

@@ -17,7 +17,7 @@ import { Scheduler } from "./Scheduler";
 import { createWorld, type World } from "./world/createWorld";
 
 const PRINTED_LOG_LINE_COUNT = 40;
-/** That the next step starts at once, while the requests of this one are in progress. */
+/** The probability that the next step starts while the requests of this one are in progress. */
 const OVERLAP_PROBABILITY = 0.3;
 
 /** One round, about a week, runs these in random order: each fault once, and each action. */
@@ -55,7 +55,7 @@ async function* simulateDays(world: World, scheduler: Scheduler, dayCount: numbe
         continue;
       }
       yield scheduler.hasActiveFault() ? compareDuringFault(world) : compareWithModel(world);
-      await world.passTime(random.drawInteger(millisecondsInMinute, 7 * millisecondsInHour));
+      await world.advanceTime(random.drawInteger(millisecondsInMinute, 7 * millisecondsInHour));
       await scheduler.endDueFaults();
     }
   }

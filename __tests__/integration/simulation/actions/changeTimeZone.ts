@@ -13,8 +13,8 @@ const TIME_ZONES = [
 ];
 
 /** The user opens the app on arrival, which is when the server learns the time zone. */
-export async function changeTimeZone({ clock, passTime, phone, random }: World) {
-  await passTime(millisecondsInHour);
+export async function changeTimeZone({ clock, advanceTime, phone, random }: World) {
+  await advanceTime(millisecondsInHour);
   clock.timeZone = random.pickItem(TIME_ZONES.filter((timeZone) => timeZone !== clock.timeZone));
   await phone.openApp();
 }

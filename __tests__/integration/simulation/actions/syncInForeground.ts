@@ -7,10 +7,10 @@ import type { World } from "../world/createWorld";
  * The user keeps the app open for a minute, and allows health access if this installation lacks it.
  * Opening stands in for the phone's retry timers, which run on real time.
  */
-export async function syncInForeground({ passTime, phone }: World) {
+export async function syncInForeground({ advanceTime, phone }: World) {
   await phone.network.waitUntilIdle();
   await phone.openApp(async (store) => {
-    await passTime(millisecondsInMinute);
+    await advanceTime(millisecondsInMinute);
     if (phone.services.healthStore.writableTypes.length === 0) {
       await store.get(healthPermissionAtom).requestAccess();
     }

@@ -57,7 +57,7 @@ async function runBowSession(world: World, count: number, makeBow: () => void) {
   const durationSec = Math.floor((clock.getNowMs() - startMs) / 1000);
   model.sessions.push({ id, startedAt, durationSec, count, target });
   if (random.drawBoolean(0.15)) {
-    await world.passTime(millisecondsInHour);
+    await world.advanceTime(millisecondsInHour);
   } else {
     pressButtons(world.watch, "pause", "finish", "done");
   }
@@ -92,7 +92,7 @@ export function bowWithMotion(world: World) {
 export async function bowOvernight(world: World) {
   const { clock, random } = world;
   while (getHours(clock.getNowMs(), { in: tz(clock.timeZone) }) < OVERNIGHT_START_HOUR) {
-    await world.passTime(millisecondsInHour);
+    await world.advanceTime(millisecondsInHour);
   }
   await runButtonSession(world, random.pickItem([540, 1080, 1500, MAX_BOW_COUNT]));
 }
@@ -111,11 +111,11 @@ export async function runMeditation(world: World) {
   const { id } = world.watch.getState().meditation;
   const startedAt = formatDateTime(clock.getNowMs(), clock.timeZone);
 
-  await world.passTime(halfDurationMs);
+  await world.advanceTime(halfDurationMs);
   if (random.drawBoolean(0.3)) {
     crashWatch(world);
   }
-  await world.passTime(halfDurationMs);
+  await world.advanceTime(halfDurationMs);
 
   if (endsEarly) {
     pressButtons(world.watch, "finish", "yes");

@@ -3,7 +3,7 @@ import { isEqual, keyBy, pick, sortBy } from "es-toolkit";
 import { recordsAtom } from "../../../../src/atoms/recordAtoms";
 import type { AppStore } from "../../../../src/atoms/serviceAtoms";
 import { backupCoverageAtom } from "../../../../src/features/account/atoms";
-import { readBackupRows } from "../../../support/testPhone";
+import { readBackupRows } from "../../../support/backupRows";
 import type { ModelSession } from "../model";
 import type { World } from "../world/createWorld";
 import { USER_SUBJECT } from "../world/SimulatedPhone";

@@ -38,7 +38,7 @@ export async function createWorld(seed: number) {
       world.watch.start();
     },
 
-    async passTime(durationMs: number) {
+    async advanceTime(durationMs: number) {
       await phone.network.waitUntilIdle();
       clock.advanceBy(durationMs);
       world.watch.dispatch({ type: "ticked" });
