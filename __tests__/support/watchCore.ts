@@ -2,7 +2,7 @@ import { watchMessageSchema } from "@hapjang/contracts/watchMessages";
 
 import { CoreDriver } from "../../dev/watch/CoreDriver";
 
-/** Returns a watch on W1 at 2027-03-10T05:00:00+09:00, with the phone reachable. */
+/** Returns a watch on its home screen at 2027-03-10T05:00:00+09:00, with the phone reachable. */
 export function createWatch() {
   const watch = new CoreDriver();
   watch.dispatch({ type: "launched", snapshotText: null });

@@ -32,7 +32,7 @@ describe("counting", () => {
     expect(getScreen(watch).status).toBe("counting");
   });
 
-  test("acceptance check 3: one bow gives one tap and a count of 1", () => {
+  test("counts one bow with one tap", () => {
     const watch = createCountingWatch();
 
     playBows(watch, 1);
@@ -41,12 +41,19 @@ describe("counting", () => {
     expect(getScreen(watch).count).toBe(1);
   });
 
-  test("acceptance check 5: the seventh of 7 bows alerts, and counting continues", () => {
+  test("alerts at the seventh of 7 bows", () => {
     const watch = createCountingWatch({ count: 6, target: 7 });
 
     playBows(watch, 2);
 
     expect(listFeedback(watch)).toEqual(["targetReached", "tap"]);
+  });
+
+  test("keeps counting past the target", () => {
+    const watch = createCountingWatch({ count: 7, target: 7 });
+
+    playBows(watch, 1);
+
     expect(getScreen(watch)).toMatchObject({ status: "counting", count: 8 });
   });
 
@@ -84,14 +91,19 @@ describe("counting", () => {
 });
 
 describe("corrections", () => {
-  test("acceptance check 4: −1 at 10 shows 9 and saves 9", () => {
+  test("shows 9 after −1 at 10", () => {
     const watch = createCountingWatch({ count: 10 });
 
     watch.pressButtons("minus");
-    const shownCount = getScreen(watch).count;
-    watch.pressButtons("pause", "finish");
 
-    expect(shownCount).toBe(9);
+    expect(getScreen(watch).count).toBe(9);
+  });
+
+  test("saves 9 after −1 at 10", () => {
+    const watch = createCountingWatch({ count: 10 });
+
+    watch.pressButtons("minus", "pause", "finish");
+
     expect(listSavedBowSessions(watch)).toMatchObject([{ count: 9, corrections: 1 }]);
   });
 

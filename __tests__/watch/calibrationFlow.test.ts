@@ -1,11 +1,6 @@
 import { createSequentialId } from "../../dev/watch/CoreDriver";
-import {
-  calibrateLimitedRotation,
-  calibrateWith,
-  playClips,
-  receiveAcknowledgement,
-  receiveContext,
-} from "../../dev/watch/driverActions";
+import { calibrateLimitedRotation, calibrateWith, playClips } from "../../dev/watch/driverActions";
+import { receiveAcknowledgement, receiveContext } from "../../dev/watch/phoneMessages";
 import { PROFILE_PARAMETERS } from "../support/motion";
 import {
   createWatch,

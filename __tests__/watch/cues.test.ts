@@ -1,4 +1,5 @@
-import { playBows, playClips, receiveCueRules, startCounting } from "../../dev/watch/driverActions";
+import { playBows, playClips, startCounting } from "../../dev/watch/driverActions";
+import { receiveCueRules } from "../../dev/watch/phoneMessages";
 import { clearSteps, createWatch, listFeedback } from "../support/watchCore";
 
 const VIBRATE_EVERY_2 = { bowInterval: 2, kind: "vibrate", enabled: true };

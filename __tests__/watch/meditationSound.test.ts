@@ -1,5 +1,6 @@
 import { createSequentialId } from "../../dev/watch/CoreDriver";
-import { receivePlaybackStatus, startMeditating } from "../../dev/watch/driverActions";
+import { startMeditating } from "../../dev/watch/driverActions";
+import { receivePlaybackStatus } from "../../dev/watch/phoneMessages";
 import { MINUTE_MS } from "../../watch/typescript/clock";
 import { createWatch, getScreen, listFeedback, listMessages } from "../support/watchCore";
 

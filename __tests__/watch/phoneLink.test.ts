@@ -1,9 +1,9 @@
 import {
   completeBowSession,
   launchWithSession,
-  receiveAcknowledgement,
   startCounting,
 } from "../../dev/watch/driverActions";
+import { receiveAcknowledgement } from "../../dev/watch/phoneMessages";
 import { DAY_MS, MINUTE_MS } from "../../watch/typescript/clock";
 import {
   clearSteps,

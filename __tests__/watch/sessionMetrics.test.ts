@@ -29,8 +29,12 @@ test("ignores a heart rate measured before the start", () => {
   expect(recordHeartRate([], -1, 80)).toEqual([]);
 });
 
-test("records no metrics after 24 hours", () => {
-  expect([recordHeartRate([], DAY_MS, 80), incrementBowsPerMinute([], DAY_MS)]).toEqual([[], []]);
+test("records no heart rate after 24 hours", () => {
+  expect(recordHeartRate([], DAY_MS, 80)).toEqual([]);
+});
+
+test("records no bows per minute after 24 hours", () => {
+  expect(incrementBowsPerMinute([], DAY_MS)).toEqual([]);
 });
 
 test("records a batched heart rate at the time of its measurement", () => {

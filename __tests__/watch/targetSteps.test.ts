@@ -1,7 +1,7 @@
 import { getNextPreset, getPreviousPreset } from "../../watch/typescript/targetSteps";
 import { createWatch, getScreen } from "../support/watchCore";
 
-test("acceptance check 1: pressing minus twice from 108 shows 21", () => {
+test("steps from 108 to 21 on two presses of minus", () => {
   const watch = createWatch();
 
   watch.pressButtons("bow", "minus", "minus");
@@ -9,7 +9,7 @@ test("acceptance check 1: pressing minus twice from 108 shows 21", () => {
   expect(getScreen(watch)).toMatchObject({ name: "bowSetup", target: 21 });
 });
 
-test("acceptance check 2: turning the crown up twice from 2,999 stops at 3,000", () => {
+test("stops the crown at a target of 3,000", () => {
   const watch = createWatch();
   watch.pressButtons("bow");
   watch.turnCrown(2999 - 108);

@@ -1,10 +1,9 @@
 import {
   completeBowSession,
   launchWithSession,
-  receiveAcknowledgement,
-  receiveContext,
   startCounting,
 } from "../../dev/watch/driverActions";
+import { receiveAcknowledgement, receiveContext } from "../../dev/watch/phoneMessages";
 import { HOUR_MS } from "../../watch/typescript/clock";
 import { createWatch, getScreen, listEffects } from "../support/watchCore";
 
@@ -93,7 +92,7 @@ test("updates the complication once for a session and its context", () => {
   ]);
 });
 
-test("opens W1 from the complication", () => {
+test("opens the home screen from the complication", () => {
   const watch = createWatch();
   watch.pressButtons("meditate");
 

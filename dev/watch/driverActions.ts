@@ -1,5 +1,3 @@
-import type { CueRule } from "@hapjang/contracts/cueRules";
-import { type MessageOfType, WATCH_PROTOCOL_VERSION } from "@hapjang/contracts/watchMessages";
 import { round } from "es-toolkit";
 
 import { type BowSessionState, createBowSession } from "../../watch/typescript/bowSession";
@@ -48,7 +46,7 @@ export function playBows(driver: CoreDriver, bowCount: number): void {
   playClips(driver, ...Array<ClipName>(bowCount).fill("fullBow"));
 }
 
-/** Goes from W1 to a session that has its palm reference. */
+/** Goes from the home screen to a session that has its palm reference. */
 export function startCounting(driver: CoreDriver, target = 108): void {
   driver.pressButtons("bow");
   driver.turnCrown(target - driver.state.target);
@@ -56,14 +54,14 @@ export function startCounting(driver: CoreDriver, target = 108): void {
   playClips(driver, "joinPalms");
 }
 
-/** Goes from W1 through a whole session back to W1. */
+/** Goes from the home screen through a whole session and back. */
 export function completeBowSession(driver: CoreDriver, bowCount: number): void {
   startCounting(driver);
   playBows(driver, bowCount);
   driver.pressButtons("pause", "finish", "done");
 }
 
-/** Goes from W1 through the hold, then plays `clips` as the three bows. */
+/** Goes from the home screen through the hold, then plays `clips` as the three bows. */
 export function calibrateWith(driver: CoreDriver, ...clips: ClipName[]): void {
   driver.pressButtons("bow", "calibrate");
   playClips(driver, "joinPalms", "holdPalms", ...clips);
@@ -91,43 +89,4 @@ export function launchWithSession(driver: CoreDriver, fields: Partial<BowSession
 export function rebootWatch(driver: CoreDriver, downtimeMs: number, uptimeMs: number): void {
   driver.setClock({ epochMs: driver.clock.epochMs + downtimeMs, monotonicMs: uptimeMs });
   driver.dispatch({ type: "relaunched" });
-}
-
-export function receiveContext(
-  driver: CoreDriver,
-  fields: Partial<MessageOfType<"contextUpdated">>,
-): void {
-  const today = { date: "2027-03-10", bowCount: 0, target: 108, sessionIds: [] };
-  const receivedProfileIds = fields.profiles?.map((profile) => profile.id) ?? [];
-  receiveMessage(driver, {
-    type: "contextUpdated",
-    cueRules: [],
-    profiles: [],
-    receivedProfileIds,
-    today,
-    ...fields,
-  });
-}
-
-export function receiveCueRules(driver: CoreDriver, rules: Omit<CueRule, "id">[]): void {
-  const cueRules = rules.map((rule, index) => ({ id: createSequentialId(900 + index), ...rule }));
-  receiveContext(driver, { cueRules });
-}
-
-/** Acknowledges the oldest message in the outbox. */
-export function receiveAcknowledgement(driver: CoreDriver): void {
-  receiveMessage(driver, { type: "acknowledged", messageId: driver.state.outbox[0]?.messageId });
-}
-
-export function receivePlaybackStatus(
-  driver: CoreDriver,
-  isPlaying: boolean,
-  sessionId = driver.state.meditation?.id,
-): void {
-  receiveMessage(driver, { type: "playbackStatusChanged", sessionId, isPlaying });
-}
-
-function receiveMessage(driver: CoreDriver, message: object): void {
-  const text = JSON.stringify({ version: WATCH_PROTOCOL_VERSION, ...message });
-  driver.dispatch({ type: "messageReceived", text });
 }

@@ -1,6 +1,7 @@
 import { darkColors, dawnColors } from "../../src/theme/colors";
 
 export const SCREEN_SIZE = 268;
+export const RING_SIZE = SCREEN_SIZE - 8;
 
 export const watchColors = {
   screen: "#000000",

@@ -3,9 +3,9 @@ import {
   playBows,
   playClips,
   rebootWatch,
-  receiveCueRules,
   startCounting,
 } from "../../dev/watch/driverActions";
+import { receiveCueRules } from "../../dev/watch/phoneMessages";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../watch/typescript/clock";
 import type { Scenarios } from "./buildFixtureFiles";
 

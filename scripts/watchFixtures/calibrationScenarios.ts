@@ -1,10 +1,5 @@
-import {
-  calibrateLimitedRotation,
-  calibrateWith,
-  playClips,
-  receiveAcknowledgement,
-  receiveContext,
-} from "../../dev/watch/driverActions";
+import { calibrateLimitedRotation, calibrateWith, playClips } from "../../dev/watch/driverActions";
+import { receiveAcknowledgement, receiveContext } from "../../dev/watch/phoneMessages";
 import type { Scenarios } from "./buildFixtureFiles";
 
 export const CALIBRATION_SCENARIOS: Scenarios = {

@@ -3,12 +3,14 @@ import {
   launchWithSession,
   playClips,
   rebootWatch,
-  receiveAcknowledgement,
-  receiveContext,
-  receiveCueRules,
   startCounting,
   startMeditating,
 } from "../../dev/watch/driverActions";
+import {
+  receiveAcknowledgement,
+  receiveContext,
+  receiveCueRules,
+} from "../../dev/watch/phoneMessages";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../watch/typescript/clock";
 import type { Scenarios } from "./buildFixtureFiles";
 

@@ -53,8 +53,16 @@ test("gives a simulated session the duration of real bows", async () => {
 
   pressButtons("Pause", "Finish");
 
-  expect(messages.at(-1).session.count).toBe(21);
   expect(messages.at(-1).session.durationSec).toBeGreaterThan(21 * 3);
+});
+
+test("bows exactly to the target", async () => {
+  renderWatch();
+
+  pressButtons("Bow", "Lower target", "Lower target", "Start", "Bow to the target");
+  await act(() => jest.advanceTimersByTimeAsync(2000));
+
+  expect(screen.getByRole("heading")).toHaveTextContent("21");
 });
 
 test("stops bowing to the target at a pause", async () => {
@@ -74,11 +82,19 @@ test("skips to the last seconds of a meditation", () => {
   expect(screen.getByRole("heading", { name: "0:03 remaining" })).toBeOnTheScreen();
 });
 
-test("opens W1 from the complication, which shows today's count", () => {
+test("shows today's count in the complication", () => {
   renderWatch();
+
   pressButtons("Bow", "Start", "Join palms", "Full bow", "Pause", "Finish", "Watch face");
 
-  pressButtons("Open Hapjang. Bows today: 1");
+  expect(screen.getByRole("button", { name: "Open Hapjang. Bows today: 1" })).toBeOnTheScreen();
+});
+
+test("opens the home screen from the complication", () => {
+  renderWatch();
+  pressButtons("Bow", "Watch face");
+
+  pressButtons("Open Hapjang. Bows today: 0");
 
   expect(screen.getByRole("button", { name: "Meditate" })).toBeOnTheScreen();
 });

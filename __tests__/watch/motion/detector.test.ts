@@ -13,7 +13,7 @@ import { buildHold, detectEventTypes, PALM_POSE, simulateMotion } from "../../su
 
 const SUPPORT_POSE = { ...PALM_POSE, pitchDeg: -60, rollDeg: 5 };
 const FLAT_POSE = { ...SUPPORT_POSE, pitchDeg: 0 };
-const UNHURRIED_FORM = { ...STANDARD_FORM, durationSec: 9 };
+const SLOW_FORM = { ...STANDARD_FORM, durationSec: 9 };
 
 /** Returns the event types of `moves`, performed between two palm holds. */
 function detectMoves(...moves) {
@@ -60,7 +60,7 @@ describe("a full bow", () => {
   });
 
   test("counts once when the palms also join at the forehead", () => {
-    expect(detectMoves(buildFullBow(UNHURRIED_FORM, true))).toEqual(["bow"]);
+    expect(detectMoves(buildFullBow(SLOW_FORM, true))).toEqual(["bow"]);
   });
 
   test("counts once when the lifted palms rest near the reference", () => {
@@ -78,7 +78,7 @@ describe("a full bow", () => {
   });
 
   test("counts straight after a prompt", () => {
-    expect(detectMoves(buildUnclearMotion(PALM_POSE), buildFullBow(UNHURRIED_FORM))).toEqual([
+    expect(detectMoves(buildUnclearMotion(PALM_POSE), buildFullBow(SLOW_FORM))).toEqual([
       "ambiguousMotion",
       "bow",
     ]);
@@ -111,7 +111,7 @@ describe.each([
   });
 
   test("does not hide the next bow", () => {
-    expect(detectMoves(moves, buildFullBow(UNHURRIED_FORM))).toEqual(["bow"]);
+    expect(detectMoves(moves, buildFullBow(SLOW_FORM))).toEqual(["bow"]);
   });
 });
 

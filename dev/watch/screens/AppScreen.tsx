@@ -1,7 +1,7 @@
 import { use } from "react";
 
 import type { WatchScreen } from "../../../watch/typescript/view";
-import { BeadRing } from "../components/layout";
+import { BeadRing } from "../components/BeadRing";
 import { Question } from "../components/Question";
 import { formatCount, formatElapsedTime } from "../formatting";
 import { WatchContext } from "../WatchContext";
@@ -21,7 +21,7 @@ import {
   MeditationSummaryScreen,
 } from "./meditationScreens";
 
-/** The W3 states share one `BeadRing` element, so that it animates from one to the next. */
+/** A bow session's screens share one `BeadRing` element, so that it animates between them. */
 export function AppScreen({ screen }: { screen: WatchScreen }) {
   const { strings } = use(WatchContext);
   switch (screen.name) {

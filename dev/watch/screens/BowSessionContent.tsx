@@ -3,7 +3,8 @@ import { View } from "react-native";
 
 import { AppIcon } from "../../../src/components/AppIcon";
 import type { BowSessionState } from "../../../watch/typescript/bowSession";
-import { BackButton, Column, Row } from "../components/layout";
+import { BackButton } from "../components/BackButton";
+import { Column, Row } from "../components/layout";
 import { Question } from "../components/Question";
 import { ScreenButton } from "../components/ScreenButton";
 import { Caption, Figure, StatusLabel, Title } from "../components/WatchText";

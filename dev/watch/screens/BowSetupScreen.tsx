@@ -1,7 +1,8 @@
 import { use } from "react";
 import { View } from "react-native";
 
-import { BackButton, Column, Footer, Row } from "../components/layout";
+import { BackButton } from "../components/BackButton";
+import { Column, Footer, Row } from "../components/layout";
 import { ScreenButton } from "../components/ScreenButton";
 import { Caption, Figure } from "../components/WatchText";
 import { formatCount } from "../formatting";

@@ -4,7 +4,8 @@ import { View } from "react-native";
 
 import { AppIcon } from "../../../src/components/AppIcon";
 import { CALIBRATION_BOW_COUNT } from "../../../watch/typescript/motion/calibration";
-import { BackButton, Column, Row } from "../components/layout";
+import { BackButton } from "../components/BackButton";
+import { Column, Row } from "../components/layout";
 import { ScreenButton } from "../components/ScreenButton";
 import { Caption, Title } from "../components/WatchText";
 import { WatchContext } from "../WatchContext";

@@ -4,14 +4,13 @@ import { use } from "react";
 import { AppIcon, type IconName } from "../../../src/components/AppIcon";
 import type { WatchScreen } from "../../../watch/typescript/view";
 import { ArcRing } from "../components/ArcRing";
-import { BackButton, Column, Footer, Row } from "../components/layout";
+import { BackButton } from "../components/BackButton";
+import { Column, Footer, Row } from "../components/layout";
 import { ScreenButton } from "../components/ScreenButton";
 import { Caption, Figure, StatusLabel } from "../components/WatchText";
 import { formatElapsedTime } from "../formatting";
 import { WatchContext } from "../WatchContext";
-import { SCREEN_SIZE, watchColors } from "../watchTheme";
-
-const RING_SIZE = SCREEN_SIZE - 8;
+import { RING_SIZE, watchColors } from "../watchTheme";
 
 type ScreenProps<Name> = Extract<WatchScreen, { name: Name }>;
 
