@@ -46,7 +46,7 @@ export function DevWatch({ link, clock }: DevWatchProps) {
   }
 
   function openFromComplication() {
-    // A killed app drops the event, and then launches on W1 or on the session that it recovers.
+    // A killed app drops the event, and then launches on its home screen or a recovered session.
     host.dispatch({ type: "complicationTapped" });
     openApp();
   }

@@ -10,28 +10,28 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../watch/typescript/clock";
 import type { Scenarios } from "./buildFixtureFiles";
 
 export const BOW_SCENARIOS: Scenarios = {
-  "acceptance-1-preset-steps"(watch) {
+  "target-preset-steps"(watch) {
     watch.pressButtons("bow", "minus", "minus", "minus", "minus", "minus");
     watch.turnCrown(27);
     watch.pressButtons("plus", "plus", "plus", "back");
   },
-  "acceptance-2-crown-limit"(watch) {
+  "target-crown-limit"(watch) {
     watch.pressButtons("bow");
     [2891, 1, 1, -5000].forEach((stepCount) => watch.turnCrown(stepCount));
   },
-  "acceptance-3-one-bow"(watch) {
+  "bowing-one-bow"(watch) {
     watch.setPhoneReachable(true);
     startCounting(watch);
     playClips(watch, "halfBow", "fullBow", "walking");
     watch.pressButtons("pause", "finish", "start", "done");
   },
-  "acceptance-4-correction"(watch) {
+  "bowing-correction"(watch) {
     startCounting(watch);
     watch.pressButtons("minus");
     playBows(watch, 10);
     watch.pressButtons("minus", "finish", "pause", "finish");
   },
-  "acceptance-5-target"(watch) {
+  "bowing-target"(watch) {
     startCounting(watch, 7);
     playBows(watch, 8);
     watch.pressButtons("minus", "minus", "plus");

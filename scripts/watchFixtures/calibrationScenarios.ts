@@ -17,7 +17,7 @@ export const CALIBRATION_SCENARIOS: Scenarios = {
     }
     watch.pressButtons("calibrate", "back");
   },
-  "calibration-unlike-bows"(watch) {
+  "calibration-dissimilar-bows"(watch) {
     calibrateWith(watch, "fullBow", "limitedRotationBow", "fullBow");
   },
   "calibration-restart"(watch) {

@@ -93,7 +93,7 @@ function handleButton(
     : handlePageButton(state, button, newId, clock);
 }
 
-/** Restarts whatever reads motion, because its palm reference belongs to the old orientation. */
+/** Restarts the detector or the calibration, whose palm reference depends on the orientation. */
 function changeOrientation(state: WatchState, orientation: WatchOrientation): WatchState {
   const { wrist, crownSide } = state.orientation;
   if (orientation.wrist === wrist && orientation.crownSide === crownSide) {

@@ -49,8 +49,8 @@ export function setDayShares(dayShares: DayShare[], session: BowSessionState): D
 }
 
 /**
- * Drops the shares that `phoneToday` accounts for. A reinstalled phone app no longer lists a deleted
- * session, whose share would otherwise count again.
+ * Drops the shares that `phoneToday` accounts for. A reinstalled phone app no longer lists a
+ * deleted session, whose share would otherwise count again.
  */
 export function dropListedShares(dayShares: DayShare[], phoneToday: PhoneToday): DayShare[] {
   return dayShares.filter(

@@ -1,6 +1,11 @@
 import type { ProfileParameters } from "@hapjang/contracts/calibration";
 
-import { computeConfidence, COUNT_CONFIDENCE, DOUBT_FACTOR, PROMPT_CONFIDENCE } from "./evidence";
+import {
+  AMBIGUITY_FACTOR,
+  computeConfidence,
+  COUNT_CONFIDENCE,
+  PROMPT_CONFIDENCE,
+} from "./evidence";
 import type { Excursion } from "./excursion";
 import { createPalmHold, type PalmHold, updatePalmHold } from "./palmHold";
 import { createPosture, type Posture, updatePosture } from "./posture";
@@ -12,9 +17,9 @@ import { applyLowPass, computePitchDeg, setUnitVector } from "./vector";
 const PALM_HOLD_MS = 1000;
 /** Before the first bow, a hold this much higher replaces the reference. */
 const MIN_REFERENCE_RISE_DEG = 15;
-/** After each bow the reference follows the palms for this long, which tracks fatigue. */
-const FOLLOW_WINDOW_MS = 2500;
-const FOLLOW_TIME_CONSTANT_MS = 6000;
+/** After each bow the reference adapts to the posture for this long, which tracks fatigue. */
+const ADAPTATION_WINDOW_MS = 2500;
+const ADAPTATION_TIME_CONSTANT_MS = 6000;
 
 /** The first dip of a bow that dips twice takes less than this share of it. */
 const FIRST_DIP_SHARE = 0.55;
@@ -66,9 +71,14 @@ function correctReference(state: DetectorState, tracker: Tracker): void {
   }
 }
 
-function followReference(state: DetectorState, { reference, pauseMs }: Tracker): void {
-  if (state.lastBowDurationMs > 0 && pauseMs <= FOLLOW_WINDOW_MS) {
-    applyLowPass(reference, state.posture.up, state.posture.intervalMs, FOLLOW_TIME_CONSTANT_MS);
+function adaptReference(state: DetectorState, { reference, pauseMs }: Tracker): void {
+  if (state.lastBowDurationMs > 0 && pauseMs <= ADAPTATION_WINDOW_MS) {
+    applyLowPass(
+      reference,
+      state.posture.up,
+      state.posture.intervalMs,
+      ADAPTATION_TIME_CONSTANT_MS,
+    );
     setUnitVector(reference, reference);
   }
 }
@@ -87,7 +97,7 @@ function followsForeheadJoin(state: DetectorState, excursion: Excursion): boolea
 }
 
 function classifyExcursion(excursion: Excursion, profile: ProfileParameters): DetectorEvent | null {
-  const factor = isMissingSecondDip(excursion, profile.minSingleDipMs) ? DOUBT_FACTOR : 1;
+  const factor = isMissingSecondDip(excursion, profile.minSingleDipMs) ? AMBIGUITY_FACTOR : 1;
   // Rounding hides last-digit differences between the platforms' trigonometric functions.
   const confidence = roundHalfUp(computeConfidence(excursion) * factor * 100) / 100;
   if (confidence > COUNT_CONFIDENCE) {
@@ -134,7 +144,7 @@ export function processSample(state: DetectorState, sample: MotionSample): Detec
     return finishExcursion(state, tracker, excursion);
   }
   if (tracker.excursion === null) {
-    followReference(state, tracker);
+    adaptReference(state, tracker);
   }
   if (!state.hasCountedBow) {
     correctReference(state, tracker);

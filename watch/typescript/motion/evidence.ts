@@ -5,7 +5,7 @@ export const COUNT_CONFIDENCE = 0.7;
 /** A confidence from this up to `COUNT_CONFIDENCE` asks "Are you bowing?". */
 export const PROMPT_CONFIDENCE = 0.4;
 /** Turns a confidence that would count into one that prompts, and drops the weaker ones. */
-export const DOUBT_FACTOR = 0.57;
+export const AMBIGUITY_FACTOR = 0.57;
 
 const MIN_BOW_DURATION_MS = 1500;
 export const MAX_BOW_DURATION_MS = 15_000;
@@ -106,6 +106,6 @@ export function computeConfidence(excursion: Excursion): number {
     return 0;
   }
   const confidence = Math.min(...Object.values(computeEvidence(excursion)));
-  const isDoubtful = measuredMs > MAX_BOW_DURATION_MS || excursion.hasGap;
-  return isDoubtful ? confidence * DOUBT_FACTOR : confidence;
+  const isAmbiguous = measuredMs > MAX_BOW_DURATION_MS || excursion.hasGap;
+  return isAmbiguous ? confidence * AMBIGUITY_FACTOR : confidence;
 }

@@ -12,7 +12,7 @@ const MAX_STEEP_PITCH_DEG = -65;
 /** A level forearm that is rolled further than this shows the watch face to the eyes. */
 const MIN_LEVEL_ROLL_DEG = -4;
 const MIN_LOWERED_ROLL_DEG = -60;
-/** This much pronation is palm down whatever the roll, because a strap can sit rotated. */
+/** This much pronation is palm down at any roll, because a strap can sit rotated. */
 const FULL_PRONATION_DEG = 35;
 /** A near-vertical forearm is hanging unless the watch face tilts clearly upward. */
 const MIN_STEEP_UP_Z = 0.12;

@@ -6,7 +6,7 @@ const GRAVITY_TIME_CONSTANT_MS = 120;
 const MIN_GRAVITY_G = 0.5;
 /** Beyond the range of any watch accelerometer. */
 const MAX_ACCELERATION_G = 256;
-/** One sample stands for at most this long, so missing samples are never taken as evidence. */
+/** One sample represents at most this long, so missing samples are never taken as evidence. */
 const MAX_INTERVAL_MS = 100;
 const MIN_GAP_MS = 1000;
 /** A timestamp further in the past than this comes from a restarted clock. */
@@ -23,7 +23,7 @@ export interface Posture {
   /** Time filtered since the latest frame. */
   pendingMs: number;
 
-  /** The time that the frame stands for. */
+  /** The time that the frame represents. */
   intervalMs: number;
   followsGap: boolean;
   /** Unit vector that points away from the ground. */

@@ -37,7 +37,7 @@ export function roundHalfUp(value: number): number {
   return Math.floor(value + 0.5);
 }
 
-/** Returns null for unlike `bows`. The profile's angles are never stricter than the default's. */
+/** Returns null for dissimilar `bows`. The angles are never stricter than the default's. */
 export function deriveProfile(bows: readonly Excursion[]): ProfileParameters | null {
   const pitchRanges = bows.map((bow) => bow.palmPitchDeg - bow.lowestPitchDeg);
   const floorRolls = bows.map((bow) => bow.palmDownRollDegMs / bow.palmDownMs);

@@ -50,7 +50,7 @@ private fun WatchState.handleCrown(stepCount: Int, clock: ClockReading): Transit
 private fun WatchState.handleMotion(samples: List<MotionSample>, clock: ClockReading): Transition =
     if (calibration != null) handleCalibrationMotion(samples, clock) else handleBowMotion(samples, clock)
 
-/** Restarts whatever reads motion, because its palm reference belongs to the old orientation. */
+/** Restarts the detector or the calibration, whose palm reference depends on the orientation. */
 private fun WatchState.changeOrientation(nextOrientation: WatchOrientation): WatchState {
     if (nextOrientation == orientation) return this
     val changed = copy(orientation = nextOrientation)

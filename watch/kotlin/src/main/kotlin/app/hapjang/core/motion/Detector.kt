@@ -5,9 +5,9 @@ private const val PALM_HOLD_MS = 1000.0
 /** Before the first bow, a hold this much higher replaces the reference. */
 private const val MIN_REFERENCE_RISE_DEG = 15.0
 
-/** After each bow the reference follows the palms for this long, which tracks fatigue. */
-private const val FOLLOW_WINDOW_MS = 2500.0
-private const val FOLLOW_TIME_CONSTANT_MS = 6000.0
+/** After each bow the reference adapts to the posture for this long, which tracks fatigue. */
+private const val ADAPTATION_WINDOW_MS = 2500.0
+private const val ADAPTATION_TIME_CONSTANT_MS = 6000.0
 
 /** The first dip of a bow that dips twice takes less than this share of it. */
 private const val FIRST_DIP_SHARE = 0.55
@@ -41,7 +41,7 @@ internal data class DetectorState(
 
         val excursion = tracker.update(sample.acceleration, posture)
         if (excursion != null) return finishExcursion(tracker, excursion)
-        if (tracker.excursion == null) followReference(tracker)
+        if (tracker.excursion == null) adaptReference(tracker)
         if (!hasCountedBow) correctReference(tracker)
         return null
     }
@@ -60,10 +60,11 @@ internal data class DetectorState(
         if (riseDeg >= MIN_REFERENCE_RISE_DEG && !isMidBow) tracker = Tracker(posture.up, profile, PALM_HOLD_MS)
     }
 
-    private fun followReference(tracker: Tracker) {
-        if (lastBowDurationMs > 0 && tracker.pauseMs <= FOLLOW_WINDOW_MS) {
-            tracker.reference =
-                tracker.reference.applyLowPass(posture.up, posture.intervalMs, FOLLOW_TIME_CONSTANT_MS).toUnitVector()
+    private fun adaptReference(tracker: Tracker) {
+        if (lastBowDurationMs > 0 && tracker.pauseMs <= ADAPTATION_WINDOW_MS) {
+            tracker.reference = tracker.reference
+                .applyLowPass(posture.up, posture.intervalMs, ADAPTATION_TIME_CONSTANT_MS)
+                .toUnitVector()
         }
     }
 
@@ -77,7 +78,7 @@ internal data class DetectorState(
         excursion.firstReturnMs < MAX_PUSH_UP_RATIO * lastBowDurationMs
 
     private fun classifyExcursion(excursion: Excursion): DetectorEvent? {
-        val factor = if (excursion.isMissingSecondDip(profile.minSingleDipMs)) DOUBT_FACTOR else 1.0
+        val factor = if (excursion.isMissingSecondDip(profile.minSingleDipMs)) AMBIGUITY_FACTOR else 1.0
         // Rounding hides last-digit differences between the platforms' trigonometric functions.
         val confidence = roundHalfUp(excursion.computeConfidence() * factor * 100) / 100
         return when {

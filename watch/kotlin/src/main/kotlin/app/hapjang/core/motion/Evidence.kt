@@ -7,7 +7,7 @@ internal const val COUNT_CONFIDENCE = 0.7
 internal const val PROMPT_CONFIDENCE = 0.4
 
 /** Turns a confidence that would count into one that prompts, and drops the weaker ones. */
-internal const val DOUBT_FACTOR = 0.57
+internal const val AMBIGUITY_FACTOR = 0.57
 
 private const val MIN_BOW_DURATION_MS = 1500.0
 internal const val MAX_BOW_DURATION_MS = 15_000.0
@@ -82,6 +82,6 @@ internal fun Excursion.computeConfidence(): Double {
     val measuredMs = minOf(apartMs, durationMs + MAX_TRANSIT_MS)
     if (measuredMs + UNMEASURED_DURATION_MS < MIN_BOW_DURATION_MS) return 0.0
     val confidence = computeEvidence().min()
-    val isDoubtful = measuredMs > MAX_BOW_DURATION_MS || hasGap
-    return if (isDoubtful) confidence * DOUBT_FACTOR else confidence
+    val isAmbiguous = measuredMs > MAX_BOW_DURATION_MS || hasGap
+    return if (isAmbiguous) confidence * AMBIGUITY_FACTOR else confidence
 }

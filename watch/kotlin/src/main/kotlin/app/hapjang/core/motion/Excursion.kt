@@ -14,7 +14,7 @@ private const val MAX_STEEP_PITCH_DEG = -65.0
 private const val MIN_LEVEL_ROLL_DEG = -4.0
 private const val MIN_LOWERED_ROLL_DEG = -60.0
 
-/** This much pronation is palm down whatever the roll, because a strap can sit rotated. */
+/** This much pronation is palm down at any roll, because a strap can sit rotated. */
 private const val FULL_PRONATION_DEG = 35.0
 
 /** A near-vertical forearm is hanging unless the watch face tilts clearly upward. */

@@ -11,7 +11,7 @@ private const val MIN_GRAVITY_G = 0.5
 /** Beyond the range of any watch accelerometer. */
 private const val MAX_ACCELERATION_G = 256.0
 
-/** One sample stands for at most this long, so missing samples are never taken as evidence. */
+/** One sample represents at most this long, so missing samples are never taken as evidence. */
 private const val MAX_INTERVAL_MS = 100.0
 private const val MIN_GAP_MS = 1000.0
 
@@ -29,7 +29,7 @@ internal data class Posture(
     var gravity: Vector = Vector(0.0, 0.0, 1.0),
     /** Time filtered since the latest frame. */
     var pendingMs: Double = 0.0,
-    /** The time that the frame stands for. */
+    /** The time that the frame represents. */
     var intervalMs: Double = 0.0,
     var followsGap: Boolean = false,
     /** Unit vector that points away from the ground. */

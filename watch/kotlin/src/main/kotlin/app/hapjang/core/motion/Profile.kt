@@ -41,7 +41,7 @@ private fun computeSpread(values: List<Double>): Double = values.max() - values.
 /** Rounds a tie upward. The standard functions of Swift, Kotlin and JavaScript disagree on ties. */
 internal fun roundHalfUp(value: Double): Double = floor(value + 0.5)
 
-/** Returns null for unlike [bows]. The profile's angles are never stricter than the default's. */
+/** Returns null for dissimilar [bows]. The angles are never stricter than the default's. */
 internal fun deriveProfile(bows: List<Excursion>): ProfileParameters? {
     val pitchRanges = bows.map { it.palmPitchDeg - it.lowestPitchDeg }
     val floorRolls = bows.map { it.palmDownRollDegMs / it.palmDownMs }
