@@ -2,14 +2,10 @@ import { DatabaseUnavailableError } from "../../dev/server/localDatabase";
 import { seedDatabase } from "../../dev/server/seedDatabase";
 import { startDevServer } from "../../dev/server/startDevServer";
 import { startDatabaseProxy } from "../support/databaseProxy";
-import { startTestServer, type TestServer } from "../support/testServer";
+import { setUpServerPerFile } from "../support/testServer";
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
+const server = setUpServerPerFile();
 afterEach(() => jest.restoreAllMocks());
-afterAll(() => server.stop());
 
 test("seeds the returning member's backup only once", async () => {
   await seedDatabase(server);

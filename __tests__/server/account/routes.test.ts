@@ -1,16 +1,12 @@
 import { buildBackupRows } from "../../support/backupRows";
 import { findTablesContaining } from "../../support/findTablesContaining";
-import { startTestServer, type TestServer, type TestUser } from "../../support/testServer";
+import { setUpServerPerFile, type TestUser } from "../../support/testServer";
 
-let server: TestServer;
+const server = setUpServerPerFile();
 let user: TestUser;
-beforeAll(async () => {
-  server = await startTestServer();
-});
 beforeEach(async () => {
   user = await server.signIn();
 });
-afterAll(() => server.stop());
 
 describe("PATCH /account", () => {
   test("stores the nickname trimmed and composed", async () => {

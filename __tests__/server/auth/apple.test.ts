@@ -6,15 +6,11 @@ import { jwtVerify } from "jose";
 import { runMaintenance } from "../../../server/src/auth/maintenance";
 import { createLogger } from "../../../server/src/createLogger";
 import { findTablesContaining } from "../../support/findTablesContaining";
-import { startTestServer, type TestServer } from "../../support/testServer";
+import { setUpServerPerFile } from "../../support/testServer";
 
 const logger = createLogger("silent");
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer({ logger });
-});
-afterAll(() => server.stop());
+const server = setUpServerPerFile({ logger });
 
 async function createCredential() {
   const nonce = await server.createNonce();

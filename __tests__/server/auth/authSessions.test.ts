@@ -3,13 +3,9 @@ import { range } from "es-toolkit";
 
 import { findTablesContaining } from "../../support/findTablesContaining";
 import { runPeriodicTasks } from "../../support/groupServer";
-import { startTestServer, type TestServer } from "../../support/testServer";
+import { setUpServerPerFile } from "../../support/testServer";
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpServerPerFile();
 
 function advanceDays(dayCount: number) {
   server.clock.setTime(addDays(server.clock.now(), dayCount));

@@ -1,16 +1,12 @@
 import { decodeJwt, decodeProtectedHeader, generateKeyPair, SignJWT, UnsecuredJWT } from "jose";
 
 import { findTablesContaining } from "../../support/findTablesContaining";
-import { startTestServer, TEST_SERVER_TIME, type TestServer } from "../../support/testServer";
+import { setUpServerPerFile, TEST_SERVER_TIME } from "../../support/testServer";
 
 const NOW_SEC = Date.parse(TEST_SERVER_TIME) / 1000;
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
+const server = setUpServerPerFile();
 beforeEach(() => server.clock.setTime(TEST_SERVER_TIME));
-afterAll(() => server.stop());
 
 async function createIdToken(claims = {}) {
   return server.issuer.signIdToken({

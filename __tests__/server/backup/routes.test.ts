@@ -1,17 +1,13 @@
 import { chunk, sortBy } from "es-toolkit";
 
 import { buildBackupRow, buildBackupRows } from "../../support/backupRows";
-import { startTestServer, type TestServer, type TestUser } from "../../support/testServer";
+import { setUpServerPerFile, type TestUser } from "../../support/testServer";
 
-let server: TestServer;
+const server = setUpServerPerFile();
 let user: TestUser;
-beforeAll(async () => {
-  server = await startTestServer();
-});
 beforeEach(async () => {
   user = await server.signIn();
 });
-afterAll(() => server.stop());
 
 function uploadRows(uploader: TestUser, sessions: unknown[]) {
   return uploader.sendRequest("PUT", "/backup/sessions", { sessions });

@@ -2,20 +2,16 @@ import { countBy, range } from "es-toolkit";
 
 import { buildBackupRow, buildBackupRows, fillBackup } from "../../support/backupRows";
 import { buildErrorResponse } from "../../support/groupServer";
-import { startTestServer, type TestServer, type TestUser } from "../../support/testServer";
+import { setUpServerPerFile, type TestUser } from "../../support/testServer";
 
 const storedRow = buildBackupRow({ count: 108 });
 
-let server: TestServer;
+const server = setUpServerPerFile();
 let user: TestUser;
-beforeAll(async () => {
-  server = await startTestServer();
-});
 beforeEach(async () => {
   user = await server.signIn();
   await uploadRows([storedRow]);
 });
-afterAll(() => server.stop());
 
 function uploadRows(sessions: object[]) {
   return user.sendRequest("PUT", "/backup/sessions", { sessions });

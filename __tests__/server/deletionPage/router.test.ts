@@ -1,11 +1,7 @@
 import { findTablesContaining } from "../../support/findTablesContaining";
-import { startTestServer, type TestServer } from "../../support/testServer";
+import { setUpServerPerFile } from "../../support/testServer";
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpServerPerFile();
 
 async function getAuthorizationQuery(provider: string) {
   const response = await fetch(`${server.apiUrl}/account/deletion/${provider}`, {

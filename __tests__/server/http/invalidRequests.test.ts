@@ -1,12 +1,10 @@
-import { startTestServer, type TestServer, type TestUser } from "../../support/testServer";
+import { setUpServerPerFile, type TestUser } from "../../support/testServer";
 
-let server: TestServer;
+const server = setUpServerPerFile();
 let user: TestUser;
 beforeAll(async () => {
-  server = await startTestServer();
   user = await server.signIn();
 });
-afterAll(() => server.stop());
 
 async function putRawBody(body: string | undefined, headers = {}) {
   const response = await fetch(`${server.apiUrl}/backup/sessions`, {

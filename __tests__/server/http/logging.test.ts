@@ -1,16 +1,12 @@
 import { createLogger } from "../../../server/src/createLogger";
 import { buildBackupRow } from "../../support/backupRows";
-import { startTestServer, type TestServer } from "../../support/testServer";
+import { setUpServerPerFile } from "../../support/testServer";
 
 const logLines: string[] = [];
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer({
-    logger: createLogger("debug", { write: (line) => logLines.push(line) }),
-  });
+const server = setUpServerPerFile({
+  logger: createLogger("debug", { write: (line) => logLines.push(line) }),
 });
-afterAll(() => server.stop());
 
 test("logs a request by its route pattern", async () => {
   const { id } = buildBackupRow();

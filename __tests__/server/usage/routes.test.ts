@@ -1,10 +1,6 @@
-import { startTestServer, type TestServer } from "../../support/testServer";
+import { setUpServerPerFile } from "../../support/testServer";
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpServerPerFile();
 
 test("stores only how many phones reported each date", async () => {
   const dates = ["2027-03-09", "2027-03-10", "2027-03-10"];
