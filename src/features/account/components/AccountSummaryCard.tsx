@@ -6,13 +6,12 @@ import { Text } from "react-native-paper";
 
 import { AppIcon } from "../../../components/AppIcon";
 import { BowProgressRing } from "../../../components/BowProgressRing";
-import { DawnSky } from "../../../components/DawnSky";
+import { DawnFooterCard } from "../../../components/DawnFooterCard";
 import { dawnColors } from "../../../theme/colors";
-import { cornerRadius, spacing } from "../../../theme/spacing";
+import { spacing } from "../../../theme/spacing";
 import { backupCoverageAtom } from "../atoms";
 
 const RING_SIZE = 92;
-const RIDGE_HEIGHT = 44;
 
 /** Says who is signed in. The beads fill with the share of records that is backed up. */
 export function AccountSummaryCard({ account }: { account: Account | null }) {
@@ -34,9 +33,14 @@ export function AccountSummaryCard({ account }: { account: Account | null }) {
   }
 
   return (
-    <View style={styles.card}>
-      <View style={styles.sky}>
-        <DawnSky ridgeHeight={RIDGE_HEIGHT} groundHeight={2} />
+    <DawnFooterCard
+      footer={
+        <Text accessibilityLiveRegion="polite" variant="titleSmall" style={styles.coverage}>
+          {describeCoverage()}
+        </Text>
+      }
+    >
+      <View style={styles.row}>
         <BowProgressRing size={RING_SIZE} progress={backedUpShare}>
           <AppIcon
             name={backedUpShare === 1 ? "cloud-check-outline" : "cellphone"}
@@ -57,33 +61,13 @@ export function AccountSummaryCard({ account }: { account: Account | null }) {
           )}
         </View>
       </View>
-      <Text accessibilityLiveRegion="polite" variant="titleSmall" style={styles.coverage}>
-        {describeCoverage()}
-      </Text>
-    </View>
+    </DawnFooterCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    borderRadius: cornerRadius.hero,
-    overflow: "hidden",
-    backgroundColor: dawnColors.nearRidge,
-  },
-  sky: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.md,
-    padding: spacing.md,
-    paddingBottom: RIDGE_HEIGHT,
-  },
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   titles: { flex: 1 },
   text: { color: dawnColors.text },
-  coverage: {
-    paddingHorizontal: spacing.md,
-    paddingTop: spacing.xxs,
-    paddingBottom: spacing.md,
-    color: dawnColors.gold,
-    textAlign: "center",
-  },
+  coverage: { color: dawnColors.gold, textAlign: "center" },
 });

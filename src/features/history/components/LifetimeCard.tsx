@@ -5,14 +5,12 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 
 import { userSettingsAtom } from "../../../atoms/preferenceAtoms";
-import { DawnSky } from "../../../components/DawnSky";
+import { DawnFooterCard } from "../../../components/DawnFooterCard";
 import { StatRow } from "../../../components/StatRow";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { dawnColors } from "../../../theme/colors";
-import { cornerRadius, spacing } from "../../../theme/spacing";
+import { spacing } from "../../../theme/spacing";
 import { firstSessionDateAtom, lifetimeTotalsAtom, longestStreakAtom } from "../atoms";
-
-const RIDGE_HEIGHT = 44;
 
 export function LifetimeCard() {
   const { t } = useTranslation();
@@ -22,10 +20,28 @@ export function LifetimeCard() {
   const longestStreak = useAtomValue(longestStreakAtom);
   const firstDate = useAtomValue(firstSessionDateAtom);
 
+  const stats = compact([
+    {
+      value: formatNumber(practiceDayCount),
+      label: t("history.units.days", { count: practiceDayCount }),
+    },
+    {
+      value: formatNumber(meditationMin),
+      label: t("history.units.minutes", { count: meditationMin }),
+    },
+    isStreakVisible && {
+      value: formatNumber(longestStreak),
+      label: t("history.trends.longestStreak"),
+    },
+  ]);
+
   return (
-    <View style={styles.card}>
-      <View accessible style={styles.sky}>
-        <DawnSky ridgeHeight={RIDGE_HEIGHT} groundHeight={2} />
+    <DawnFooterCard
+      footer={
+        <StatRow valueColor={dawnColors.text} labelColor={dawnColors.secondaryText} stats={stats} />
+      }
+    >
+      <View accessible style={styles.total}>
         <Text variant="bodyMedium" style={styles.caption}>
           {t("history.trends.lifetimeSince", { date: formatDate(firstDate, "yearMonthDay") })}
         </Text>
@@ -38,43 +54,12 @@ export function LifetimeCard() {
           {formatNumber(bowCount)}
         </Text>
       </View>
-      <View style={styles.ground}>
-        <StatRow
-          valueColor={dawnColors.text}
-          labelColor={dawnColors.secondaryText}
-          stats={compact([
-            {
-              value: formatNumber(practiceDayCount),
-              label: t("history.units.days", { count: practiceDayCount }),
-            },
-            {
-              value: formatNumber(meditationMin),
-              label: t("history.units.minutes", { count: meditationMin }),
-            },
-            isStreakVisible && {
-              value: formatNumber(longestStreak),
-              label: t("history.trends.longestStreak"),
-            },
-          ])}
-        />
-      </View>
-    </View>
+    </DawnFooterCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    borderRadius: cornerRadius.hero,
-    overflow: "hidden",
-    backgroundColor: dawnColors.nearRidge,
-  },
-  sky: {
-    paddingTop: spacing.md,
-    paddingBottom: RIDGE_HEIGHT,
-    paddingHorizontal: spacing.sm,
-    gap: spacing.xxs,
-  },
+  total: { gap: spacing.xxs },
   caption: { color: dawnColors.secondaryText, textAlign: "center" },
   bowCount: { color: dawnColors.text, textAlign: "center" },
-  ground: { paddingHorizontal: spacing.sm, paddingTop: spacing.xxs, paddingBottom: spacing.md },
 });
