@@ -27,7 +27,7 @@ export function ProgressBar({ progress, accessibilityLabel, color, trackColor }:
       aria-label={accessibilityLabel}
       aria-valuemin={0}
       aria-valuemax={100}
-      aria-valuenow={Math.round(clamp(progress, 0, 1) * 100)}
+      aria-valuenow={Math.floor(clamp(progress, 0, 1) * 100)}
       style={[styles.bar, { backgroundColor: trackColor ?? colors.outlineVariant }]}
     >
       <Animated.View
