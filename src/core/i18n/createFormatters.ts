@@ -3,6 +3,8 @@ import { memoize } from "es-toolkit/function";
 
 import type { LocalTime } from "../time/offsetDateTimes";
 
+const NO_BREAK_SPACE = "\u00A0";
+
 const DATE_STYLES = {
   /** Thursday, December 31 */
   weekdayMonthDay: { weekday: "long", month: "long", day: "numeric" },
@@ -37,6 +39,8 @@ export function createFormatters(languageTag: string) {
     formatDate: (date: LocalDate, style: Exclude<DateStyle, "time">) =>
       getDateFormat(style).format(new Date(date)),
     formatTime: (time: LocalTime) =>
-      getDateFormat("time").format(new Date(`2000-01-01T${time}:00Z`)),
+      getDateFormat("time")
+        .format(new Date(`2000-01-01T${time}:00Z`))
+        .replaceAll(" ", NO_BREAK_SPACE),
   };
 }
