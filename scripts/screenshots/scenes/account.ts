@@ -4,10 +4,7 @@ import { noop } from "es-toolkit";
 
 import type { Scene, SceneContext } from "../Scene";
 import { openAccountScreen, signInAs } from "../steps/account";
-
-function pressButton({ phone }: SceneContext, name: string) {
-  return phone.getByRole("button").getByText(name, { exact: true }).last().click();
-}
+import { pressRow } from "../steps/navigation";
 
 async function signInAsNewMember(context: SceneContext) {
   await openAccountScreen(context);
@@ -25,9 +22,9 @@ async function signInAndBackUp(context: SceneContext) {
 }
 
 async function submitNickname(context: SceneContext, nickname: string) {
-  await pressButton(context, context.t("account.nickname.label"));
+  await pressRow(context, context.t("account.nickname.label"));
   await context.phone.getByRole("textbox").fill(nickname);
-  await pressButton(context, context.t("common.save"));
+  await pressRow(context, context.t("common.save"));
 }
 
 async function signInWithNickname(context: SceneContext, nickname: string) {
@@ -82,7 +79,7 @@ export const scenes: Scene[] = [
       await context.page.route(/cursor=/, noop);
       await Promise.all([
         context.page.waitForRequest(/cursor=/),
-        pressButton(context, context.t("account.restore.title")),
+        pressRow(context, context.t("account.restore.title")),
       ]);
     },
   },
@@ -101,12 +98,24 @@ export const scenes: Scene[] = [
       await context.phone.getByText(context.t(`account.${operation}.failed`)).waitFor();
     },
   })),
+  {
+    name: "account-backup-full",
+    async prepare(context) {
+      await context.page.route("**/backup/sessions", (route) =>
+        route.request().method() === "PUT"
+          ? route.fulfill({ status: 409, json: { error: { code: "backup_full", message: "" } } })
+          : route.continue(),
+      );
+      await signInAsNewMember(context);
+      await context.phone.getByText(context.t("account.backup.full")).waitFor();
+    },
+  },
   { name: "account-backup-off-dialog", prepare: pressBackupSwitch },
   {
     name: "account-backup-turned-off",
     async prepare(context) {
       await pressBackupSwitch(context);
-      await pressButton(context, context.t("account.turnOff.confirm"));
+      await pressRow(context, context.t("account.turnOff.confirm"));
       await context.phone.getByText(context.t("account.turnOff.done")).waitFor();
     },
   },
@@ -121,16 +130,16 @@ export const scenes: Scene[] = [
     name: "account-delete-dialog",
     async prepare(context) {
       await signInAndBackUp(context);
-      await pressButton(context, context.t("account.delete.action"));
+      await pressRow(context, context.t("account.delete.action"));
     },
   },
   {
     name: "account-change-dialog",
     async prepare(context) {
       await signInAndBackUp(context);
-      await pressButton(context, context.t("account.signOut.action"));
+      await pressRow(context, context.t("account.signOut.action"));
       await context.phone.getByText(context.t("account.signOut.message")).waitFor();
-      await pressButton(context, context.t("account.signOut.confirm"));
+      await pressRow(context, context.t("account.signOut.confirm"));
       await signInAs(context, randomUUID());
       await context.phone.getByText(context.t("account.accountChange.title")).waitFor();
     },

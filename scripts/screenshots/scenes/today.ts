@@ -11,6 +11,7 @@ const BOW_SESSION_MESSAGE: WatchMessage = {
   session: buildBowSession(),
   heartRateSeries: [],
   bowsPerMinute: [],
+  isAmendment: false,
 };
 
 export const scenes: Scene[] = [
