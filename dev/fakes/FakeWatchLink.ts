@@ -4,7 +4,7 @@ import type { WatchBridge, WatchStatus } from "../../src/core/platform/WatchBrid
 
 /** Both ends of the link: the phone's `WatchBridge`, and the methods that a simulated watch calls. */
 export class FakeWatchLink implements WatchBridge {
-  readonly status = createObservable<WatchStatus>({ isPaired: true, isReachable: true });
+  readonly status = createObservable<WatchStatus | null>({ isPaired: true, isReachable: true });
   /** Runs each delivery. A test replaces it to drop, repeat or reorder messages. */
   scheduleDelivery = (deliver: () => void): void => {
     void Promise.resolve().then(deliver);
@@ -37,7 +37,7 @@ export class FakeWatchLink implements WatchBridge {
   }
 
   getStatus(): WatchStatus {
-    return this.status.getState();
+    return this.status.getState() ?? { isPaired: false, isReachable: false };
   }
 
   setStatus(changes: Partial<WatchStatus>): void {
@@ -45,7 +45,7 @@ export class FakeWatchLink implements WatchBridge {
     this.deliverContext();
   }
 
-  onStatusChange(listener: (status: WatchStatus) => void): Unsubscribe {
+  onStatusChange(listener: () => void): Unsubscribe {
     return this.status.subscribe(listener);
   }
 

@@ -9,14 +9,14 @@ async function openGuideStep(context: SceneContext, stepIndex: number) {
   }
 }
 
-function buildPairingScene(name: string, status: WatchStatus): Scene {
+function buildPairingScene(name: string, status: WatchStatus | null): Scene {
   return {
     name,
     sample: "firstUse",
     async prepare(context) {
       await openGuideStep(context, 3);
       await context.page.evaluate(
-        (changes) => window.hapjang.services.watchBridge.setStatus(changes),
+        (nextStatus) => window.hapjang.services.watchBridge.status.setState(nextStatus),
         status,
       );
     },
@@ -30,6 +30,7 @@ export const scenes: Scene[] = [
     sample: "firstUse",
     prepare: (context) => openGuideStep(context, stepIndex),
   })),
+  buildPairingScene("onboarding-watch-searching", null),
   buildPairingScene("onboarding-watch-unpaired", { isPaired: false, isReachable: false }),
   buildPairingScene("onboarding-watch-paired", { isPaired: true, isReachable: false }),
   buildPairingScene("onboarding-watch-connected", { isPaired: true, isReachable: true }),
