@@ -1,4 +1,6 @@
 // A month is stored as JSON Lines, so that a damaged line affects one session only.
+import { z } from "zod";
+
 import { type SessionEntry, sessionEntrySchema } from "../../models/records";
 import { parseValidatedJson } from "../parseValidatedJson";
 import type { KeyValueStorage } from "../platform/KeyValueStorage";
@@ -8,6 +10,8 @@ import { getMonth } from "../time/localDates";
 import { getLocalDate } from "../time/offsetDateTimes";
 
 const KEY_PREFIX = "sessions/";
+/** Compiled, because every launch validates every stored line. */
+const lineSchema = z.compile(sessionEntrySchema);
 
 export type EntriesByMonthKey = Map<string, SessionEntry[]>;
 
@@ -27,7 +31,7 @@ function parseMonth(monthKey: string, text: string) {
   const entries: SessionEntry[] = [];
   const invalidLines: string[] = [];
   for (const line of text.split("\n").filter(Boolean)) {
-    const entry = parseValidatedJson(line, sessionEntrySchema);
+    const entry = parseValidatedJson(line, lineSchema);
     // Under the key of another month, an entry would outlive its own edit or deletion.
     if (entry && getMonthKey(entry) === monthKey) {
       entries.push(entry);
