@@ -46,7 +46,9 @@ export function createBackupRoutes({ pool }: ServerContext): Route[] {
 
     defineRoute(listBackupSessionsEndpoint, async ({ session, query }) => {
       const page = { afterId: query.cursor, limit: RESTORE_PAGE_SIZE };
-      const sessions = await listBackupRows(pool, session.uid, page);
+      const sessions = await runTransaction(pool, (client) =>
+        listBackupRows(client, session.uid, page),
+      );
       return { sessions, nextCursor: sessions[RESTORE_PAGE_SIZE - 1]?.id ?? null };
     }),
 
