@@ -21,7 +21,9 @@ export interface PracticeRecords {
 export interface DayStat {
   date: LocalDate;
   bowCount: number;
-  /** The largest target among the day's bow sessions, or `null` without one. */
+  /** The smallest target among the day's bow sessions, or `null` without one. */
+  minTarget: number | null;
+  /** The largest of those targets. */
   maxTarget: number | null;
   targetMet: boolean;
   meditationSec: number;

@@ -1,4 +1,3 @@
-import type { LocalDate } from "@hapjang/contracts/primitives";
 import type { PracticeSession } from "@hapjang/contracts/sessions";
 
 import type { DayStat } from "../../models/records";
@@ -18,15 +17,15 @@ export interface RecordedDay {
   dayStat: DayStat;
   /** The sessions that start on this day, in no defined order. */
   sessions: PracticeSession[];
-  /** The date of the recorded day before this one. */
-  previousDate: LocalDate | undefined;
+  /** The recorded day before this one, which need not be the day before. */
+  previousDay: RecordedDay | undefined;
 }
 
 /** Returns the value of `metric` after a day, given its value after the previous recorded day. */
 export function advanceMetric(
   metric: BadgeMetric,
   previousValue: number,
-  { dayStat, sessions, previousDate }: RecordedDay,
+  { dayStat, sessions, previousDay }: RecordedDay,
 ): number {
   switch (metric.kind) {
     case "session":
@@ -39,7 +38,7 @@ export function advanceMetric(
       if (!metric.isPracticeDay(dayStat)) {
         return 0;
       }
-      return previousDate && countDaysBetween(previousDate, dayStat.date) === 1
+      return previousDay && countDaysBetween(previousDay.dayStat.date, dayStat.date) === 1
         ? previousValue + 1
         : 1;
     case "holiday":

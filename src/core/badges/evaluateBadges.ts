@@ -2,7 +2,6 @@ import type { SharedBadge } from "@hapjang/contracts/api/badges";
 import { BADGE_KEYS } from "@hapjang/contracts/badgeKeys";
 import type { LocalDate, OffsetDateTime } from "@hapjang/contracts/primitives";
 import type { PracticeSession } from "@hapjang/contracts/sessions";
-import { groupBy } from "es-toolkit/array";
 
 import type { Badge } from "../../models/badges";
 import type { DayStat, PracticeRecords } from "../../models/records";
@@ -11,19 +10,22 @@ import { computeDayStats, getDayStat } from "../records/dayStats";
 import { getLocalDate } from "../time/offsetDateTimes";
 import { advanceMetric, type RecordedDay } from "./badgeMetrics";
 import { BADGE_RULES, type BadgeRule, getBadgeCategory } from "./badgeRules";
+import { isAnyHoliday } from "./holidays";
 
 type RuleResult = Pick<Badge, "earnedAt" | "sessionId" | "progress">;
 
 function listRecordedDays(records: PracticeRecords, dayStats: DayStat[]): RecordedDay[] {
-  const sessionsByDate = groupBy(
-    [...records.bowSessions, ...records.meditationSessions],
-    (session) => getLocalDate(session.startedAt),
-  );
-  return dayStats.map((dayStat, index) => ({
-    dayStat,
-    sessions: sessionsByDate[dayStat.date] ?? [],
-    previousDate: dayStats[index - 1]?.date,
-  }));
+  const dayByDate = new Map<LocalDate, RecordedDay>();
+  let previousDay: RecordedDay | undefined;
+  for (const dayStat of dayStats) {
+    const day = { dayStat, sessions: [], previousDay };
+    dayByDate.set(dayStat.date, day);
+    previousDay = day;
+  }
+  for (const session of [...records.bowSessions, ...records.meditationSessions]) {
+    dayByDate.get(getLocalDate(session.startedAt))?.sessions.push(session);
+  }
+  return [...dayByDate.values()];
 }
 
 /** Returns `day` as it would be if `sessions` were the only records. */
@@ -50,13 +52,13 @@ function getStartOnDate({ startedAt }: PracticeSession, date: LocalDate): Offset
 /** Finds the first day that reaches `threshold`, then replays that day session by session. */
 function evaluateRule({ metric, threshold }: BadgeRule, days: RecordedDay[]): RuleResult {
   let previousValue = 0;
-  let previousSessions: PracticeSession[] = [];
   let maxValue = 0;
 
   for (const day of days) {
     const value = advanceMetric(metric, previousValue, day);
     if (value >= threshold) {
       // An overnight session of the previous day counts towards this one too.
+      const previousSessions = day.previousDay?.sessions ?? [];
       const sessions = [...previousSessions, ...day.sessions].sort(compareSessions);
       for (const [index, session] of sessions.entries()) {
         const partialDay = rebuildDay(day, sessions.slice(0, index + 1));
@@ -67,7 +69,6 @@ function evaluateRule({ metric, threshold }: BadgeRule, days: RecordedDay[]): Ru
       }
     }
     previousValue = value;
-    previousSessions = day.sessions;
     maxValue = Math.max(maxValue, value);
   }
   return { earnedAt: null, sessionId: null, progress: maxValue };
@@ -83,6 +84,7 @@ export function evaluateBadges(
   dayStats = computeDayStats(records),
 ): Badge[] {
   const days = listRecordedDays(records, dayStats);
+  const holidayDays = days.filter(({ dayStat }) => isAnyHoliday(dayStat.date));
 
   return BADGE_KEYS.map((key) => {
     const rule = BADGE_RULES[key];
@@ -92,7 +94,7 @@ export function evaluateBadges(
       category: getBadgeCategory(key),
       threshold: rule.threshold,
       isShared: sharedBadge !== undefined,
-      ...evaluateRule(rule, days),
+      ...evaluateRule(rule, rule.metric.kind === "holiday" ? holidayDays : days),
     };
     return sharedBadge && sharedBadge.earnedAt !== badge.earnedAt
       ? { ...badge, earnedAt: sharedBadge.earnedAt, sessionId: null, progress: rule.threshold }

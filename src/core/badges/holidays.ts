@@ -20,8 +20,14 @@ const DATES_BY_HOLIDAY: Record<Exclude<HolidayKey, "new-year">, Set<LocalDate>> 
   "winter-solstice": new Set(listDatesOfSolarTerm("winterSolstice")),
 };
 
+const ALL_TABLE_DATES = new Set(Object.values(DATES_BY_HOLIDAY).flatMap((dates) => [...dates]));
+
 export function isHoliday(holiday: HolidayKey, date: LocalDate): boolean {
   return holiday === "new-year" ? date.endsWith("-01-01") : DATES_BY_HOLIDAY[holiday].has(date);
+}
+
+export function isAnyHoliday(date: LocalDate): boolean {
+  return ALL_TABLE_DATES.has(date) || isHoliday("new-year", date);
 }
 
 /** Returns the first date of `holiday` on or after `date`, or `null` beyond the bundled table. */

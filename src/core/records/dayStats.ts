@@ -10,6 +10,7 @@ function createEmptyDayStat(date: LocalDate): DayStat {
   return {
     date,
     bowCount: 0,
+    minTarget: null,
     maxTarget: null,
     targetMet: false,
     meditationSec: 0,
@@ -20,11 +21,13 @@ function createEmptyDayStat(date: LocalDate): DayStat {
 /** Returns one statistic for each date that has a session, oldest first. */
 export function computeDayStats({ bowSessions, meditationSessions }: PracticeRecords): DayStat[] {
   const dayStatByDate = new Map<LocalDate, DayStat>();
-  const minTargetByDate = new Map<LocalDate, number>();
 
   function getOrCreateDayStat(date: LocalDate): DayStat {
-    const dayStat = dayStatByDate.get(date) ?? createEmptyDayStat(date);
-    dayStatByDate.set(date, dayStat);
+    let dayStat = dayStatByDate.get(date);
+    if (!dayStat) {
+      dayStat = createEmptyDayStat(date);
+      dayStatByDate.set(date, dayStat);
+    }
     return dayStat;
   }
 
@@ -32,12 +35,11 @@ export function computeDayStats({ bowSessions, meditationSessions }: PracticeRec
     const shares = splitBowsByDate(session);
     const isOvernightTargetMet = shares.length > 1 && session.count >= session.target;
     for (const { date, bowCount } of shares) {
-      const minTarget = Math.min(minTargetByDate.get(date) ?? Infinity, session.target);
-      minTargetByDate.set(date, minTarget);
       const dayStat = getOrCreateDayStat(date);
       dayStat.bowCount += bowCount;
+      dayStat.minTarget = Math.min(dayStat.minTarget ?? Infinity, session.target);
       dayStat.maxTarget = Math.max(dayStat.maxTarget ?? 0, session.target);
-      dayStat.targetMet ||= isOvernightTargetMet || dayStat.bowCount >= minTarget;
+      dayStat.targetMet ||= isOvernightTargetMet || dayStat.bowCount >= dayStat.minTarget;
     }
   }
 
