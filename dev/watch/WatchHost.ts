@@ -10,7 +10,6 @@ import { computeTodayTotal, type TodayTotal } from "../../watch/typescript/today
 import { getWatchView, type WatchView } from "../../watch/typescript/view";
 import type { FakeWatchLink } from "../fakes/FakeWatchLink";
 import { type ClipName, generateClip } from "../motion/clips";
-import { readLinkStatus } from "./readLinkStatus";
 import type { SnapshotStorage } from "./snapshotStorage";
 
 const SNAPSHOT_KEY = "hapjang.watch.snapshot";
@@ -149,7 +148,7 @@ export class WatchHost {
   }
 
   private reportLinkStatus(): void {
-    const { isPaired, isReachable } = readLinkStatus(this.options.link);
+    const { isPaired, isReachable } = this.options.link.getStatus();
     this.dispatch({ type: "linkChanged", isPhoneReachable: isPaired && isReachable });
   }
 

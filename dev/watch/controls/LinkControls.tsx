@@ -1,9 +1,8 @@
 import type { FakeWatchLink } from "../../fakes/FakeWatchLink";
-import { readLinkStatus } from "../readLinkStatus";
 import { ControlGroup } from "./ControlGroup";
 
 export function LinkControls({ link }: { link: FakeWatchLink }) {
-  const { isPaired, isReachable } = readLinkStatus(link);
+  const { isPaired, isReachable } = link.getStatus();
   return (
     <ControlGroup
       title="Link to the phone"
