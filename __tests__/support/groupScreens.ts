@@ -31,3 +31,7 @@ export async function openJoinedGroup() {
   await screen.findByText("Together today");
   return app;
 }
+
+export function emitSocketEvent({ services }, event) {
+  return act(async () => services.groupSocket.emitEvent(event));
+}
