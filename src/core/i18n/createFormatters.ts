@@ -2,8 +2,7 @@ import type { LocalDate } from "@hapjang/contracts/primitives";
 import { memoize } from "es-toolkit/function";
 
 import type { LocalTime } from "../time/offsetDateTimes";
-
-const NO_BREAK_SPACE = "\u00A0";
+import { preventLineBreaks } from "./preventLineBreaks";
 
 const DATE_STYLES = {
   /** Thursday, December 31 */
@@ -39,8 +38,6 @@ export function createFormatters(languageTag: string) {
     formatDate: (date: LocalDate, style: Exclude<DateStyle, "time">) =>
       getDateFormat(style).format(new Date(date)),
     formatTime: (time: LocalTime) =>
-      getDateFormat("time")
-        .format(new Date(`2000-01-01T${time}:00Z`))
-        .replaceAll(" ", NO_BREAK_SPACE),
+      preventLineBreaks(getDateFormat("time").format(new Date(`2000-01-01T${time}:00Z`))),
   };
 }

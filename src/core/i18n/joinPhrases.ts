@@ -1,8 +1,6 @@
-const NO_BREAK_SPACE = "\u00A0";
+import { NO_BREAK_SPACE, preventLineBreaks } from "./preventLineBreaks";
 
 /** Joins `phrases` with middle dots, so that a line wraps only between two phrases. */
 export function joinPhrases(phrases: string[]): string {
-  return phrases
-    .map((phrase) => phrase.replaceAll(" ", NO_BREAK_SPACE))
-    .join(`${NO_BREAK_SPACE}· `);
+  return phrases.map(preventLineBreaks).join(`${NO_BREAK_SPACE}· `);
 }

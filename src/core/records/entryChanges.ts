@@ -25,7 +25,7 @@ export function createImportedEntry(
   return isEditBackedUp ? { ...entry, isEditBackedUp } : entry;
 }
 
-function isEdited({ session }: SessionEntry): boolean {
+export function isEdited({ session }: SessionEntry): boolean {
   return session.kind === "bow" && session.source === "edited";
 }
 

@@ -8,6 +8,7 @@ import {
 import type { ApiClient } from "../../../core/api/apiClient";
 import { hasErrorCode } from "../../../core/api/ApiError";
 import type { ReportError } from "../../../core/platform/ReportError";
+import { isEdited } from "../../../core/records/entryChanges";
 import type { SessionEntry } from "../../../models/records";
 import { convertToBackupRow } from "./backupRows";
 
@@ -48,8 +49,7 @@ async function uploadSessions(
   // A full backup still accepts edits. Each goes alone, since an edited session may be new to it.
   const sentEntries: SessionEntry[] = [];
   for (const { entry, row } of uploads) {
-    const isEdited = entry.session.kind === "bow" && entry.session.source === "edited";
-    if (isEdited && (await uploadRows(apiClient, [row]))) {
+    if (isEdited(entry) && (await uploadRows(apiClient, [row]))) {
       sentEntries.push(entry);
     }
   }
