@@ -9,7 +9,7 @@ import { createPool } from "../database/pool";
 /** Replaces a connection that has stopped answering, which would delay every later message. */
 const PUBLISH_TIMEOUT_MS = 5_000;
 
-/** Stands in for the pool of @socket.io/postgres-adapter, which calls only `connect` and `query`. */
+/** The connections on which @socket.io/postgres-adapter listens and publishes. */
 export interface AdapterPool {
   /** Returns the connection on which the adapter listens. */
   connect(): Promise<PoolClient>;

@@ -34,6 +34,7 @@ export function createSocketServer(context: Pick<ServerContext, "pool" | "logger
   const adapterPool = createAdapterPool(context, () => resubscribeClients(socketServer));
   const socketServer: SocketServer = new Server({
     serveClient: false,
+    // The parameter's type is the whole of `Pool`, but version 0.5.0 calls only `connect` and `query`.
     adapter: createAdapter(adapterPool as unknown as Pool, {
       errorHandler: (error) => context.logger.error({ err: error }, "The Socket.IO adapter failed"),
     }),
