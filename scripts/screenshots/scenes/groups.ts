@@ -105,8 +105,11 @@ async function openGroup(context: SceneContext, options?: Parameters<typeof sign
   );
 }
 
-async function openMemberOptions(context: SceneContext) {
-  await openGroup(context);
+async function openMemberOptions(
+  context: SceneContext,
+  handlers: Record<string, RouteHandler> = {},
+) {
+  await openGroup(context, { handlers });
   await pressButton(context, context.t("groups.members.options", { name: pineWind.nickname }));
 }
 
@@ -203,6 +206,25 @@ const groupScenes: Scene[] = [
       await openMemberOptions(context);
       await pressButton(context, context.t("groups.report.note"));
       await selectOption(context, context.t("groups.report.reasons.offensive"));
+    },
+  },
+  {
+    name: "groups-report-limit",
+    async prepare(context) {
+      const { t } = context;
+      await openMemberOptions(context, { "/reports": refuseWith(409, "too_many_reports") });
+      await pressButton(context, t("groups.report.note"));
+      await selectOption(context, t("groups.report.reasons.offensive"));
+      await pressButton(context, t("groups.report.send"));
+      await context.phone.getByText(t("groups.errors.too_many_reports")).waitFor();
+    },
+  },
+  {
+    name: "groups-block-limit",
+    async prepare(context) {
+      await openMemberOptions(context, { "/blocks": refuseWith(409, "too_many_blocks") });
+      await pressButton(context, context.t("groups.block.action"));
+      await context.phone.getByText(context.t("groups.errors.too_many_blocks")).waitFor();
     },
   },
   {
